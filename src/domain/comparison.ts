@@ -149,33 +149,36 @@ export function compareStates(
     listDifferences: listNodeDifferences,
   });
   // A connection that was deleted and drawn again is the same relationship.
-  const connectionChanges = listChanges(state => state.connections, {
-    target: 'connection',
-    getKey: getPairKey,
-    getName: getConnectionName,
-    describeAddition: connection => `${connection.strength} connection added`,
-    removalDescription: 'connection removed',
-    listDifferences: (earlierItem, currentItem) => [
-      ...describeDifference(earlierItem.strength, currentItem.strength),
-      ...(hasSameArrows(earlierItem, currentItem)
-        ? []
-        : [
-            `${describeDirection(earlier, earlierItem)} → ${describeDirection(
-              current,
-              currentItem,
-            )}`,
-          ]),
-      ...describeDifference(
-        describeFrequency(earlierItem),
-        describeFrequency(currentItem),
-      ),
-      ...describeDifference(
-        quoteText(earlierItem.label),
-        quoteText(currentItem.label),
-        'line label ',
-      ),
-    ],
-  });
+  const connectionChanges = listChanges<Connection>(
+    state => state.connections,
+    {
+      target: 'connection',
+      getKey: getPairKey,
+      getName: getConnectionName,
+      describeAddition: connection => `${connection.strength} connection added`,
+      removalDescription: 'connection removed',
+      listDifferences: (earlierItem, currentItem) => [
+        ...describeDifference(earlierItem.strength, currentItem.strength),
+        ...(hasSameArrows(earlierItem, currentItem)
+          ? []
+          : [
+              `${describeDirection(earlier, earlierItem)} → ${describeDirection(
+                current,
+                currentItem,
+              )}`,
+            ]),
+        ...describeDifference(
+          describeFrequency(earlierItem),
+          describeFrequency(currentItem),
+        ),
+        ...describeDifference(
+          quoteText(earlierItem.label),
+          quoteText(currentItem.label),
+          'line label ',
+        ),
+      ],
+    },
+  );
   const noteChanges = listChanges(
     state => state.annotations.filter(annotation => annotation.kind === 'text'),
     {
