@@ -25,3 +25,37 @@ export function truncateText(text: string, maxLength: number): string {
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/**
+ * Returns nextText within maxLength code points. The excess comes off the
+ * inserted part, so typing into a full field never removes text after the caret.
+ */
+export function limitTextChange(
+  previousText: string,
+  nextText: string,
+  maxLength: number,
+): string {
+  if (countCodePoints(nextText) <= maxLength) {
+    return nextText;
+  }
+  const previous = Array.from(splitGraphemes(previousText));
+  const next = Array.from(splitGraphemes(nextText));
+  let prefixCount = 0;
+  while (
+    prefixCount < previous.length &&
+    previous[prefixCount] === next[prefixCount]
+  ) {
+    prefixCount += 1;
+  }
+  let suffix = '';
+  while (
+    previous.length > prefixCount &&
+    previous[previous.length - 1] === next[next.length - 1]
+  ) {
+    previous.pop();
+    suffix = next.pop() + suffix;
+  }
+  return (
+    truncateText(next.join(''), maxLength - countCodePoints(suffix)) + suffix
+  );
+}

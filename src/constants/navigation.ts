@@ -1,0 +1,6 @@
+export const routeNames = {
+  LIBRARY: 'Library',
+  CANVAS: 'Canvas',
+  PAYWALL: 'Paywall',
+  SETTINGS: 'Settings',
+} as const;

@@ -1,0 +1,36 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { routeNames } from '../constants/navigation';
+import { colors } from '../constants/theme';
+import { CanvasScreen } from '../screens/canvas/CanvasScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import type { RootStackParamList } from '../types/navigation';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.card,
+        ...(isMotionReduced && { animation: 'none' }),
+      }}
+    >
+      <Stack.Screen name={routeNames.LIBRARY} component={LibraryScreen} />
+      <Stack.Screen
+        name={routeNames.CANVAS}
+        component={CanvasScreen}
+        // The back swipe would take pans and strokes that start at the left edge.
+        options={{ gestureEnabled: false }}
+      />
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, backgroundColor: colors.SURFACE },
+});
