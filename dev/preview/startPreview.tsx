@@ -1,0 +1,22 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { createPreviewServices } from './createPreviewServices';
+import { mountDevPanel } from './devPanel';
+import { readStoredMaps, storeInitialMaps } from './storedMaps';
+
+export async function startPreview(): Promise<void> {
+  // The parameters set the starting state, so a reload must not apply them again.
+  const parameters = new URLSearchParams(location.search);
+  history.replaceState(null, '', location.pathname);
+
+  const services = await createPreviewServices(parameters.get('tier'));
+  await storeInitialMaps(services, Number(parameters.get('mapCount')));
+  window.preview = { services, readMaps: () => readStoredMaps(services) };
+
+  createRoot(document.getElementById('root')!).render(
+    <App services={services} />,
+  );
+  if (!navigator.webdriver) {
+    mountDevPanel(services);
+  }
+}
