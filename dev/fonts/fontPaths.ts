@@ -10,8 +10,23 @@ export function getInterPath(weight: FontWeight): string {
   return `src/assets/fonts/${fontNames[weight]}.ttf`;
 }
 
+/** WOFF decodes several times faster than WOFF2. */
+function getNotoSansPath(family: string, subset: string = family): string {
+  const name = `noto-sans-${family}`;
+  return `node_modules/@fontsource/${name}/files/${name}-${subset}-500-normal.woff`;
+}
+
 /** CanvasKit has no system fonts, so these stand in for a device's. */
-const FALLBACK_PATHS: string[] = [];
+const FALLBACK_PATHS = [
+  'node_modules/twemoji-colr-font/twemoji.woff2',
+  getNotoSansPath('arabic'),
+  getNotoSansPath('hebrew'),
+  getNotoSansPath('devanagari'),
+  getNotoSansPath('thai'),
+  // Also holds kana and the common traditional characters.
+  getNotoSansPath('sc', 'chinese-simplified'),
+  getNotoSansPath('kr', 'korean'),
+];
 
 export const FONT_PATHS = [
   ...FONT_WEIGHTS.map(getInterPath),
