@@ -1,0 +1,136 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { colors, radii } from '../../../constants/theme';
+import type { PreparedExport } from '../../../export/prepareExport';
+import {
+  getPngScale,
+  MAX_PNG_PIXEL_COUNT,
+  PNG_SCALE,
+} from '../../../export/writePng';
+import type { ShareStatus } from './useShareExport';
+
+interface ShareFooterProps {
+  prepared: PreparedExport;
+  status: ShareStatus;
+  onShare: () => void;
+}
+
+interface NoticeProps {
+  icon: LucideIcon;
+  message: string;
+  color: string;
+  fill: string;
+}
+
+const PIXEL_LIMIT_MESSAGE = `This ecomap is very large, so the PNG is reduced to ${
+  MAX_PNG_PIXEL_COUNT / 1_000_000
+} megapixels. Choose PDF or SVG to keep every detail.`;
+
+function Notice({
+  icon: Icon,
+  message,
+  color,
+  fill,
+}: NoticeProps): ReactElement {
+  return (
+    <View role="alert" style={[styles.notice, { backgroundColor: fill }]}>
+      <Icon size={16} color={color} />
+      <AppText variant="caption" color={color} style={styles.noticeText}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+function ProgressBar({ progress }: { progress: number }): ReactElement {
+  const percentage = Math.round(progress * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Export progress"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percentage}%` }]} />
+    </View>
+  );
+}
+
+export function ShareFooter({
+  prepared,
+  status,
+  onShare,
+}: ShareFooterProps): ReactElement {
+  const { format } = prepared;
+  const formatName = format === 'summary' ? format : format.toUpperCase();
+  const labels = {
+    idle: `Share ${formatName}`,
+    encoding: `Preparing ${formatName}…`,
+    sharing: `Sharing ${formatName}…`,
+    failed: 'Try again',
+  };
+  const isFailed = status.kind === 'failed';
+  const isReduced =
+    format === 'png' && getPngScale(prepared.page.bounds) < PNG_SCALE;
+  return (
+    <View style={styles.container}>
+      {status.kind === 'encoding' && <ProgressBar progress={status.progress} />}
+      {isFailed && (
+        <Notice
+          icon={CircleAlert}
+          message={status.message}
+          color={colors.DANGER}
+          fill={colors.DANGER_TINT}
+        />
+      )}
+      {isReduced && !isFailed && (
+        <Notice
+          icon={Info}
+          message={PIXEL_LIMIT_MESSAGE}
+          color={colors.WARNING_TEXT}
+          fill={colors.NOTE}
+        />
+      )}
+      <Button
+        label={labels[status.kind]}
+        icon={isFailed ? RotateCw : Share}
+        isBusy={status.kind === 'encoding' || status.kind === 'sharing'}
+        onPress={onShare}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: 12, gap: 8 },
+  notice: {
+    padding: 10,
+    borderRadius: radii.BUTTON,
+    flexDirection: 'row',
+    gap: 8,
+  },
+  noticeText: { flex: 1 },
+  // It sits in the top padding, so that showing it does not resize the sheet.
+  track: {
+    position: 'absolute',
+    top: 2,
+    left: 0,
+    right: 0,
+    height: 4,
+    borderRadius: radii.PILL,
+    backgroundColor: colors.BORDER,
+  },
+  bar: { height: 4, borderRadius: radii.PILL, backgroundColor: colors.PRIMARY },
+  button: { minHeight: 48 },
+});
