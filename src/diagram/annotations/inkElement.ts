@@ -42,7 +42,8 @@ function createInkShape(ink: InkAnnotation): Shape {
   }
   const transform = { x, y, scale: 1 / INK_UNITS_PER_POINT };
   // A finger has one pressure, and its centre line is half the size of an outline.
-  if (points.every(({ p }) => p === start.p)) {
+  // perfect-freehand ignores the pressure of a two-point stroke.
+  if (points.length === 2 || points.every(({ p }) => p === start.p)) {
     return {
       kind: 'path',
       data: getCenterLine(points, strokeWidth),

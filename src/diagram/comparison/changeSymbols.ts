@@ -28,7 +28,7 @@ function formatSquare(halfSide: number, cornerRadius: number): string {
   );
 }
 
-/** A plus in a circle, a delta in a diamond, and a cross in a square. */
+/** A plus in a circle, a delta in a diamond, and a minus in a square. */
 const SYMBOL_PATHS: Record<ChangeKind, { plate: string; glyph: string }> = {
   added: { plate: formatSquare(10, 10), glyph: 'M-4.5 0L4.5 0M0 -4.5L0 4.5' },
   changed: {
@@ -37,7 +37,7 @@ const SYMBOL_PATHS: Record<ChangeKind, { plate: string; glyph: string }> = {
   },
   removed: {
     plate: formatSquare(9.5, 3),
-    glyph: 'M-3.5 -3.5L3.5 3.5M3.5 -3.5L-3.5 3.5',
+    glyph: 'M-4.5 0L4.5 0',
   },
 };
 

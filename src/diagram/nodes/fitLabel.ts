@@ -26,8 +26,10 @@ const SHRINK_FACTOR = 0.94;
 /** In font sizes. */
 const LINE_HEIGHT = 1.22;
 const GLYPH_HEIGHT = 1.1;
-/** In radii. A wider label that can wrap looks better on two lines. */
+/** In radii. A wider label of several words looks better on two lines. */
 const MAX_SINGLE_LINE_WIDTH = 1.35;
+/** In radii. Once words must break, any wider word may. */
+const MAX_UNBROKEN_WORD_WIDTH = 1.5;
 
 /** Positions are relative to the node's centre. */
 export interface LabelLayout {
@@ -53,6 +55,9 @@ function fitSegments(
   const iconSize = ICON_SIZE * scale;
   const headerHeight = hasIcon ? iconSize + ICON_GAP * scale : 0;
   const lift = hasIcon ? ICON_LIFT * scale : 0;
+  const hasSeveralWords = segments
+    .slice(0, -1)
+    .some(({ spaceWidth }) => spaceWidth > 0);
 
   for (let lineCount = 1; lineCount <= segments.length; lineCount++) {
     const top = -(headerHeight + lineCount * lineHeight) / 2 - lift;
@@ -67,7 +72,7 @@ function fitSegments(
           innerRadius,
           Math.abs(getMiddleY(index)) + (fontSize * GLYPH_HEIGHT) / 2,
         ),
-        lineCount < 2 && segments.length > 1
+        lineCount === 1 && hasSeveralWords
           ? MAX_SINGLE_LINE_WIDTH * radius
           : Infinity,
       );
@@ -75,7 +80,7 @@ function fitSegments(
     if (lines.length <= lineCount && isWithinLimits(lines, getMaxWidth)) {
       return {
         fontSize,
-        lines: breakBalancedLines(segments, getMaxWidth).map(
+        lines: breakBalancedLines(segments, getMaxWidth, lineCount).map(
           ({ text }, index) => ({ text, middleY: getMiddleY(index) }),
         ),
         icon: hasIcon ? { size: iconSize, middleY: top + iconSize / 2 } : null,
@@ -138,7 +143,7 @@ export function fitLabel(
         text,
         unitFont,
         measurer,
-        (MAX_SINGLE_LINE_WIDTH * radius) / fontSize,
+        (MAX_UNBROKEN_WORD_WIDTH * radius) / fontSize,
       ),
     );
   if (!layout) {

@@ -31,13 +31,18 @@ export function breakLines(
   return lines;
 }
 
-/** Returns as many lines as breakLines does, filled as evenly as possible. */
+/**
+ * Spreads the segments evenly over up to lineCount lines, which defaults to
+ * the fewest that hold them.
+ */
 export function breakBalancedLines(
   segments: Segment[],
   getMaxWidth: LineWidthLimit,
+  lineCount?: number,
 ): Line[] {
   let bestLines = breakLines(segments, getMaxWidth);
-  if (bestLines.length < 2) {
+  const maxLineCount = lineCount ?? bestLines.length;
+  if (maxLineCount < 2) {
     return bestLines;
   }
   // Bisects for the smallest scale of the limits that needs no further line.
@@ -47,10 +52,7 @@ export function breakBalancedLines(
     const scale = (lowerScale + upperScale) / 2;
     const getScaledWidth: LineWidthLimit = index => scale * getMaxWidth(index);
     const lines = breakLines(segments, getScaledWidth);
-    if (
-      lines.length === bestLines.length &&
-      isWithinLimits(lines, getScaledWidth)
-    ) {
+    if (lines.length <= maxLineCount && isWithinLimits(lines, getScaledWidth)) {
       bestLines = lines;
       upperScale = scale;
     } else {

@@ -2,18 +2,16 @@
 const LINE_TERMINATOR = /\r\n|[\n\v\f\r\x85\u2028\u2029]/;
 const CONTROL_CHARACTERS = /[\x00-\x1F\x7F-\x9F\u2028\u2029\uFFFE\uFFFF]/g;
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /**
- * Returns text as one line that Skia, XML and PDF all accept. Spaces are
+ * Returns text as one line that Skia, XML and PDF all accept: a control
+ * character becomes a space and an unpaired surrogate is dropped. Spaces are
  * collapsed and trimmed, as an SVG viewer does, so every output has one width.
  */
 export function sanitizeLine(text: string): string {
   return text
     .replace(CONTROL_CHARACTERS, ' ')
-    .replace(SURROGATES, match =>
-      match.length === 2 ? match : REPLACEMENT_CHARACTER,
-    )
+    .replace(SURROGATES, match => (match.length === 2 ? match : ''))
     .replace(/ {2,}/g, ' ')
     .trim();
 }

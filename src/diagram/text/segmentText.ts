@@ -13,6 +13,8 @@ export interface Segment {
 const IDEOGRAPH =
   /^[\u2600-\u27BF\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\u{1F000}-\u{3FFFF}]/u;
 const BREAK_AFTER = /^[-/\u2010\u2013\u2014\u200B]/;
+/** The Thai and Lao vowels that start a syllable. These scripts put no space between words. */
+const BREAK_BEFORE = /^[\u0E40-\u0E44\u0EC0-\u0EC4]/;
 const NO_BREAK_AFTER = /^[([{‘“（［｛「『【〈《〔\u00A0\u202F]/;
 const NO_BREAK_BEFORE =
   /^[-/)\]},.:;!?’”…、。，．：；！？）］｝」』】〉》〕・ー々ぁぃぅぇぉっゃゅょァィゥェォッャュョ\u00A0\u202F]/;
@@ -26,7 +28,9 @@ function canBreakBetween(previous: string, next: string): boolean {
     // Keeps "24/7" and "COVID-19" whole.
     return !DIGIT.test(next);
   }
-  return IDEOGRAPH.test(previous) || IDEOGRAPH.test(next);
+  return (
+    BREAK_BEFORE.test(next) || IDEOGRAPH.test(previous) || IDEOGRAPH.test(next)
+  );
 }
 
 function splitWord(word: string): string[] {
