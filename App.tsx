@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { colors } from './src/constants/theme';
+import { AccessProvider } from './src/contexts/AccessContext';
 import { AppStateProvider } from './src/contexts/AppStateContext';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { ToastProvider } from './src/contexts/ToastContext';
@@ -24,7 +25,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <ErrorBoundary handleError={handleLaunchError}>
             <ToastProvider>
               <AppStateProvider>
-                <AppRoot />
+                <AccessProvider>
+                  <AppRoot />
+                </AccessProvider>
               </AppStateProvider>
             </ToastProvider>
           </ErrorBoundary>

@@ -3,4 +3,8 @@ export const routeNames = {
   CANVAS: 'Canvas',
   PAYWALL: 'Paywall',
   SETTINGS: 'Settings',
+  ABOUT: 'About',
+  TERMS: 'Terms',
+  PRIVACY: 'Privacy',
+  LICENSES: 'Licenses',
 } as const;
