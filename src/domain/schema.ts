@@ -187,30 +187,36 @@ const stateFields = {
   ).required(),
 };
 
+/** Returns the error code of the first connection rule that state breaks. */
+export function findConnectionProblem({
+  nodes,
+  connections,
+}: MapState): string | undefined {
+  const endpointIds = new Set([CENTER_ID, ...nodes.map(({ id }) => id)]);
+  if (
+    connections.some(
+      ({ fromId, toId }) => !endpointIds.has(fromId) || !endpointIds.has(toId),
+    )
+  ) {
+    return 'connection.dangling';
+  }
+  if (connections.some(({ fromId, toId }) => fromId === toId)) {
+    return 'connection.selfLoop';
+  }
+  return new Set(connections.map(getPairKey)).size < connections.length
+    ? 'connection.duplicate'
+    : undefined;
+}
+
 function checkConnections(
   state: MapState,
   helpers: Joi.CustomHelpers,
 ): MapState | Joi.ErrorReport {
-  const endpointIds = new Set([CENTER_ID, ...state.nodes.map(({ id }) => id)]);
-  if (
-    state.connections.some(
-      ({ fromId, toId }) => !endpointIds.has(fromId) || !endpointIds.has(toId),
-    )
-  ) {
-    return helpers.error('connection.dangling');
-  }
-  if (state.connections.some(({ fromId, toId }) => fromId === toId)) {
-    return helpers.error('connection.selfLoop');
-  }
-  if (
-    new Set(state.connections.map(getPairKey)).size < state.connections.length
-  ) {
-    return helpers.error('connection.duplicate');
-  }
-  return state;
+  const errorCode = findConnectionProblem(state);
+  return errorCode ? helpers.error(errorCode) : state;
 }
 
-const reviewSchema = Joi.object({
+export const reviewSchema = Joi.object({
   id: idSchema,
   date: calendarDateSchema.required(),
   author: detailFields.author,

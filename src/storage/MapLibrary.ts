@@ -13,6 +13,8 @@ export interface LibraryEntry {
   status: 'ready' | 'indexing' | 'downloading' | 'unreadable';
   /** The map's title, or the file's base name unless status is 'ready'. */
   title: string;
+  /** title without the " (conflict)" that both versions of a conflict show. */
+  unmarkedTitle: string;
   /** The centre label, members, system labels and case reference. */
   searchText: string;
   updatedAt: string;
@@ -33,8 +35,10 @@ export interface LibraryState {
   transferProgress: { completedCount: number; totalCount: number } | null;
 }
 
+/** saveRefused: import would refuse the edited map, so the file keeps its last valid state. */
 export type LibraryNotice =
   | 'saveFailed'
+  | 'saveRefused'
   | 'conflictCopyCreated'
   | 'keptOnDevice';
 

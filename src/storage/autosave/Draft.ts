@@ -1,0 +1,134 @@
+import { createId } from '../../domain/createId';
+import type { Ecomap } from '../../domain/ecomap';
+import { readArchive } from '../archive';
+import { createUniqueDirectory, discardPath } from '../fileOperations';
+import type { ArchiveContent, FileVersion } from '../files/MapFiles';
+import { assertReadable } from '../readMap';
+import type { SaveTarget } from '../saveMap';
+import type { StorageContext } from '../StorageContext';
+import { applyMapPatch } from './mapPatch';
+import {
+  deleteLog,
+  getBasePath,
+  getLogRoot,
+  readLog,
+  RecoveryLog,
+  type LogRecord,
+} from './RecoveryLog';
+import { isValidSuccessor } from './validateChanges';
+
+/** A map after editCount edits. */
+export interface Snapshot {
+  map: Ecomap;
+  editCount: number;
+}
+
+/** The state of one open map. */
+export interface Draft {
+  log: RecoveryLog;
+  target: SaveTarget;
+  latest: Snapshot;
+  /** What target.version holds. */
+  saved: Snapshot;
+  /** A save that may or may not have reached the library. */
+  attempt?: Snapshot & { content: ArchiveContent };
+}
+
+/** Reads the file of key from a private copy, which becomes the base of the log. */
+export async function openDraft(
+  context: StorageContext,
+  key: string,
+): Promise<Draft> {
+  const { catalog, files, fileSystem } = context;
+  const { file } = catalog.getRecord(key);
+  assertReadable(file);
+  const directory = await createUniqueDirectory(
+    fileSystem,
+    getLogRoot(fileSystem),
+  );
+  const basePath = getBasePath(directory);
+  try {
+    await files.copyToPath(file, basePath);
+    const map = await readArchive(basePath, context);
+    const { byteCount } = await fileSystem.getFileInfo(basePath);
+    const hash = await fileSystem.hashFile(basePath);
+    const version = { file: { ...file, byteCount }, hash };
+    const snapshot = { map, editCount: 0 };
+    return {
+      log: new RecoveryLog(fileSystem, directory, map, {
+        kind: 'saved',
+        editCount: 0,
+        version,
+      }),
+      target: { key, version },
+      latest: snapshot,
+      saved: snapshot,
+    };
+  } catch (error) {
+    await discardPath(fileSystem, directory);
+    throw error;
+  }
+}
+
+/** Returns the last record of the kind "saved", with its index in records. */
+export function findLastSave(
+  records: LogRecord[],
+): { version: FileVersion; editCount: number; index: number } | undefined {
+  const index = records.map(({ kind }) => kind).lastIndexOf('saved');
+  const record = records[index];
+  return record?.kind === 'saved' ? { ...record, index } : undefined;
+}
+
+/** Replays the log in directory. Deletes it and returns undefined if it holds no unsaved edit. */
+export async function recoverDraft(
+  context: StorageContext,
+  directory: string,
+): Promise<Draft | undefined> {
+  const { catalog, fileSystem } = context;
+  const records = await readLog(fileSystem, directory);
+  const lastSave = findLastSave(records);
+  const edits = records.filter(record => record.kind === 'edit');
+  if (
+    !lastSave ||
+    !edits.some(({ editCount }) => editCount > lastSave.editCount)
+  ) {
+    await deleteLog(fileSystem, directory);
+    return undefined;
+  }
+  const baseMap = await readArchive(getBasePath(directory), context);
+  // Newest first.
+  const snapshots: Snapshot[] = [{ map: baseMap, editCount: 0 }];
+  for (const { patch, editCount } of edits) {
+    snapshots.unshift({
+      map: applyMapPatch(snapshots[0].map, patch),
+      editCount,
+    });
+  }
+  const findSnapshot = (editCount: number): Snapshot => ({
+    map:
+      snapshots.find(snapshot => snapshot.editCount <= editCount)?.map ??
+      baseMap,
+    editCount,
+  });
+  const validSnapshot = snapshots.find(({ map }) =>
+    isValidSuccessor(baseMap, map),
+  );
+  const attempt = records
+    .slice(lastSave.index)
+    .filter(record => record.kind === 'attempt')
+    .pop();
+  const { version } = lastSave;
+  return {
+    log: new RecoveryLog(fileSystem, directory, snapshots[0].map),
+    target: {
+      key: catalog.findRecordOfFile(version.file)?.key ?? createId(),
+      version,
+    },
+    latest: { ...snapshots[0], map: validSnapshot?.map ?? baseMap },
+    saved: findSnapshot(lastSave.editCount),
+    attempt: attempt && {
+      ...findSnapshot(attempt.editCount),
+      content: attempt.content,
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { createId } from '../domain/createId';
+import type { Ecomap, MapState } from '../domain/ecomap';
+import { TEXT_LIMITS } from '../domain/limits';
+import { truncateText } from '../domain/text';
+
+const COPY_SUFFIX = ' copy';
+
+function setMapId<T extends MapState>(state: T, mapId: string): T {
+  return {
+    ...state,
+    nodes: state.nodes.map(node => ({ ...node, mapId })),
+    connections: state.connections.map(item => ({ ...item, mapId })),
+    annotations: state.annotations.map(item => ({ ...item, mapId })),
+  };
+}
+
+/** Returns an independent copy of map, with its reviews, created at timestamp. */
+export function duplicateEcomap(map: Ecomap, timestamp: string): Ecomap {
+  const id = createId();
+  const maxLength = TEXT_LIMITS.title - COPY_SUFFIX.length;
+  return {
+    ...setMapId(map, id),
+    id,
+    title: truncateText(map.title, maxLength).trimEnd() + COPY_SUFFIX,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    reviews: map.reviews?.map(review => ({
+      ...review,
+      state: setMapId(review.state, id),
+    })),
+  };
+}
