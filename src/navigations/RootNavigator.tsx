@@ -6,6 +6,10 @@ import { routeNames } from '../constants/navigation';
 import { colors } from '../constants/theme';
 import { CanvasScreen } from '../screens/canvas/CanvasScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { PrivacyScreen, TermsScreen } from '../screens/settings/LegalScreens';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -26,6 +30,18 @@ export function RootNavigator(): ReactElement {
         component={CanvasScreen}
         // The back swipe would take pans and strokes that start at the left edge.
         options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name={routeNames.PAYWALL} component={PaywallScreen} />
+      <Stack.Screen name={routeNames.SETTINGS} component={SettingsScreen} />
+      <Stack.Screen name={routeNames.ABOUT} component={AboutScreen} />
+      <Stack.Screen name={routeNames.TERMS} component={TermsScreen} />
+      <Stack.Screen name={routeNames.PRIVACY} component={PrivacyScreen} />
+      <Stack.Screen
+        name={routeNames.LICENSES}
+        // Keeps the licence texts from being evaluated at launch.
+        getComponent={() =>
+          require('../screens/settings/LicensesScreen').LicensesScreen
+        }
       />
     </Stack.Navigator>
   );
