@@ -1,3 +1,4 @@
+import { ObservableValue } from '../../src/domain/ObservableValue';
 import type { Services } from '../../src/services/Services';
 import { createFakeArchiver } from '../archiver.fake';
 import type { FakeBilling } from '../billing.fake';
@@ -18,6 +19,7 @@ export interface PreviewServices extends Services {
   cloudDrive: FakeCloudDrive;
   fileSystem: FakeFileSystem;
   incomingFiles: FakeIncomingFiles;
+  softKeyboard: { height: ObservableValue<number> };
 }
 
 export const CLOCK_OFFSET_KEY = 'preview.clockOffsetMs';
@@ -49,6 +51,8 @@ export async function createPreviewServices(
     fontLoader: createFontLoader(fetchBytes),
     incomingFiles: new FakeIncomingFiles(),
     keyValueStore,
+    screenReader: { focusView: () => {} },
     shareSheet: createFakeShareSheet(fileSystem),
+    softKeyboard: { height: new ObservableValue(0) },
   };
 }

@@ -7,6 +7,7 @@ import type { LibraryNotice } from '../storage/MapLibrary';
 
 const NOTICE_MESSAGES: Record<LibraryNotice, string> = {
   saveFailed: SAVE_FAILED_MESSAGE,
+  saveRefused: "Couldn't save the last change — undo it and try again",
   conflictCopyCreated:
     'This ecomap was also changed somewhere else. Both versions are kept, one marked “(conflict)”.',
   keptOnDevice:

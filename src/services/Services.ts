@@ -8,7 +8,9 @@ import type { FileSystem } from './FileSystem';
 import type { FontLoader } from './FontLoader';
 import type { IncomingFiles } from './IncomingFiles';
 import type { KeyValueStore } from './KeyValueStore';
+import type { ScreenReader } from './ScreenReader';
 import type { ShareSheet } from './ShareSheet';
+import type { SoftKeyboard } from './SoftKeyboard';
 
 export interface Services {
   archiver: Archiver;
@@ -21,5 +23,7 @@ export interface Services {
   fontLoader: FontLoader;
   incomingFiles: IncomingFiles;
   keyValueStore: KeyValueStore;
+  screenReader: ScreenReader;
   shareSheet: ShareSheet;
+  softKeyboard: SoftKeyboard;
 }

@@ -36,12 +36,20 @@ const VARIANTS = {
     fill: 'transparent',
     pressedFill: colors.PRIMARY_TINT,
   },
+  active: {
+    text: colors.PRIMARY_TEXT,
+    fill: colors.PRIMARY_TINT,
+    pressedFill: colors.PRIMARY_TINT_PRESSED,
+  },
   plain: {
     text: colors.TEXT_SECONDARY,
     fill: 'transparent',
     pressedFill: colors.BORDER,
   },
 };
+
+/** These have the smaller text of a bar's controls. */
+const BAR_VARIANTS = ['link', 'plain', 'active'];
 
 export interface ButtonProps {
   label: string;
@@ -66,7 +74,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { text, fill, pressedFill } = VARIANTS[variant];
-  const isFilled = fill !== 'transparent';
+  const isProminent = !BAR_VARIANTS.includes(variant);
   return (
     <Pressable
       role="button"
@@ -76,7 +84,7 @@ export function Button({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
-        isFilled && styles.filled,
+        isProminent && styles.prominent,
         { backgroundColor: pressed ? pressedFill : fill },
         isDisabled && styles.disabled,
         style,
@@ -88,7 +96,7 @@ export function Button({
         Icon && <Icon size={sizes.ICON} color={text} />
       )}
       <AppText
-        variant={isFilled ? 'header' : 'bodyStrong'}
+        variant={isProminent ? 'header' : 'bodyStrong'}
         color={text}
         style={styles.label}
       >
@@ -110,7 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
-  filled: { paddingHorizontal: 16 },
+  prominent: { paddingHorizontal: 16 },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -9,12 +9,15 @@ import {
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii } from '../../constants/theme';
+import { colors, FLOATING_SHADOW, radii } from '../../constants/theme';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+
+export type DialogPlacement = 'center' | 'sheet' | { popoverLeft: number };
 
 interface DialogProps {
   /** The name that screen readers announce. */
   label: string;
+  placement?: DialogPlacement;
   onClose: () => void;
   /** Called once the dialog is gone, when iOS can present a share sheet or another dialog. */
   onHidden?: () => void;
@@ -31,11 +34,12 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
 ];
 
 /**
- * A centred card that is open while it has children. iOS cannot present a
+ * A modal card that is open while it has children. iOS cannot present a
  * modal while another one closes, so for a sequence swap one Dialog's children.
  */
 export function Dialog({
   label,
+  placement = 'center',
   onClose,
   onHidden,
   isPersistent,
@@ -51,11 +55,18 @@ export function Dialog({
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const durationMs = useReducedMotion() ? 1 : FADE_DURATION_MS;
-  const margins = {
-    marginTop: safeArea.top + MARGIN,
-    marginBottom: Math.max(safeArea.bottom, keyboardHeight) + MARGIN,
-    marginHorizontal: Math.max(safeArea.left, safeArea.right) + MARGIN,
-  };
+  const bottomInset = Math.max(safeArea.bottom, keyboardHeight);
+  const isSheet = placement === 'sheet';
+  const popoverLeft =
+    typeof placement === 'object' ? placement.popoverLeft : undefined;
+  const margins = isSheet
+    ? { marginTop: safeArea.top + MARGIN }
+    : {
+        marginTop: safeArea.top + MARGIN,
+        marginBottom: bottomInset + MARGIN,
+        marginLeft: popoverLeft ?? safeArea.left + MARGIN,
+        marginRight: safeArea.right + MARGIN,
+      };
 
   return (
     <Modal
@@ -67,21 +78,32 @@ export function Dialog({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropOpacity={0.5}
+      backdropOpacity={popoverLeft === undefined ? 0.5 : 0}
       deviceWidth={width}
       deviceHeight={height}
       supportedOrientations={ORIENTATIONS}
       statusBarTranslucent
-      navigationBarTranslucent
       onBackButtonPress={onClose}
       onBackdropPress={isPersistent ? undefined : onClose}
       // On iOS, onModalHide fires before the native dismissal ends.
       {...(Platform.OS === 'ios'
         ? { onDismiss: onHidden }
         : { onModalHide: onHidden })}
-      style={[styles.modal, margins]}
+      style={[
+        styles.modal,
+        isSheet && styles.sheetModal,
+        popoverLeft !== undefined && styles.popoverModal,
+        margins,
+      ]}
     >
-      <View onAccessibilityEscape={onClose} style={styles.card}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.card,
+          isSheet && [styles.sheet, { paddingBottom: bottomInset }],
+          !isVisible && styles.closing,
+        ]}
+      >
         {shownChildren}
       </View>
     </Modal>
@@ -90,12 +112,25 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   modal: { margin: 0, alignItems: 'center' },
+  sheetModal: { justifyContent: 'flex-end' },
+  popoverModal: { alignItems: 'flex-start' },
+  sheet: {
+    maxWidth: '100%',
+    borderRadius: 0,
+    borderTopLeftRadius: radii.SHEET,
+    borderTopRightRadius: radii.SHEET,
+  },
+  // A second tap must not repeat the action that closed the dialog.
+  closing: { pointerEvents: 'none' },
   card: {
     width: '100%',
     maxWidth: 420,
     flexShrink: 1,
     borderRadius: radii.CARD,
     backgroundColor: colors.SURFACE,
+    borderWidth: 1,
+    borderColor: colors.BORDER,
+    boxShadow: FLOATING_SHADOW,
     overflow: 'hidden',
   },
 });

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { FormScrollView } from './FormScrollView';
 
 interface DialogContentProps {
   title: string;
@@ -18,10 +19,7 @@ export function DialogContent({
 }: PropsWithChildren<DialogContentProps>): ReactElement {
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      >
+      <FormScrollView contentStyle={styles.body}>
         <View style={styles.heading}>
           <AppText role="heading" variant="section">
             {title}
@@ -31,7 +29,7 @@ export function DialogContent({
           )}
         </View>
         {children}
-      </ScrollView>
+      </FormScrollView>
       <View style={styles.actions}>
         {actions.map(action => (
           <Button key={action.label} {...action} style={styles.action} />

@@ -1,9 +1,16 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fontNames, radii, sizes } from '../../constants/theme';
 import { countCodePoints, limitTextChange } from '../../domain/text';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldLabel } from './FieldLabel';
+import { FocusedFieldContext } from './FormScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -12,6 +19,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText: (text: string) => void;
   /** In code points. */
   maxLength: number;
+  isCountHidden?: boolean;
   errorMessage?: string;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +33,7 @@ export function TextField({
   value,
   onChangeText,
   maxLength,
+  isCountHidden,
   errorMessage,
   multiline,
   onFocus,
@@ -32,11 +41,15 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   const length = countCodePoints(value);
   const isCountShown =
-    !props.readOnly && (isFocused || length >= COUNT_THRESHOLD * maxLength);
+    !isCountHidden &&
+    !props.readOnly &&
+    (isFocused || length >= COUNT_THRESHOLD * maxLength);
   return (
-    <View>
+    <View ref={fieldRef} collapsable={false}>
       {!isLabelHidden && <FieldLabel text={label} />}
       <View
         style={[
@@ -54,10 +67,12 @@ export function TextField({
           }
           onFocus={event => {
             setIsFocused(true);
+            setFocusedField(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            setFocusedField(null);
             onBlur?.(event);
           }}
           multiline={multiline}

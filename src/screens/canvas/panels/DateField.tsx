@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { TextField } from '../../../components/common/TextField';
+import { colors } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import { getCalendarDate, isCalendarDate } from '../../../domain/dates';
+
+const PARTS = [
+  { name: 'day', label: 'Day', maxLength: 2 },
+  { name: 'month', label: 'Month', maxLength: 2 },
+  { name: 'year', label: 'Year', maxLength: 4 },
+] as const;
+
+type DateParts = Record<(typeof PARTS)[number]['name'], string>;
+
+interface DateFieldProps {
+  label: string;
+  /** YYYY-MM-DD. */
+  initialDate: string | undefined;
+  /** Receives a complete date, or undefined once all three parts are empty. */
+  onChange: (date: string | undefined) => void;
+  isReadOnly: boolean;
+}
+
+function splitDate(date = ''): DateParts {
+  const [year, month = '', day = ''] = date.split('-');
+  return { day, month, year };
+}
+
+function joinDate({ day, month, year }: DateParts): string | undefined {
+  return day + month + year === ''
+    ? undefined
+    : `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+}
+
+/** Three labelled parts, because 01/02/2027 means different days in different countries. */
+export function DateField({
+  label,
+  initialDate,
+  onChange,
+  isReadOnly,
+}: DateFieldProps): ReactElement {
+  const { clock } = useServices();
+  const [parts, setParts] = useState(splitDate(initialDate));
+  const typedDate = joinDate(parts);
+
+  function changeParts(nextParts: DateParts): void {
+    setParts(nextParts);
+    const date = joinDate(nextParts);
+    if (date === undefined || isCalendarDate(date)) {
+      onChange(date);
+    }
+  }
+
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      <AppText variant="bodyStrong">{label}</AppText>
+      <View style={styles.row}>
+        {PARTS.map(({ name, ...part }) => (
+          <View key={name} style={name === 'year' ? styles.year : styles.part}>
+            <TextField
+              {...part}
+              inputMode="numeric"
+              isCountHidden
+              readOnly={isReadOnly}
+              value={parts[name]}
+              onChangeText={text => changeParts({ ...parts, [name]: text })}
+            />
+          </View>
+        ))}
+        {!isReadOnly && (
+          <Button
+            variant="link"
+            label="Today"
+            onPress={() =>
+              changeParts(splitDate(getCalendarDate(clock.getTime())))
+            }
+          />
+        )}
+      </View>
+      {typedDate !== undefined && !isCalendarDate(typedDate) && (
+        <AppText role="alert" variant="caption" color={colors.DANGER}>
+          Enter a real day, month and four-digit year.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 4 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 8,
+  },
+  part: { flex: 2, minWidth: 56 },
+  year: { flex: 3, minWidth: 72 },
+});

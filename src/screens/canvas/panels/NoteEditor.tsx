@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import type { Ecomap, Point } from '../../../domain/ecomap';
+import {
+  addTextAnnotation,
+  deleteAnnotations,
+  setAnnotationText,
+} from '../../../domain/edits/annotationEdits';
+import { TEXT_LIMITS } from '../../../domain/limits';
+import { useCanvas } from '../CanvasContext';
+import { getNewNotePlacement } from '../notePlacement';
+import { LiveTextField } from './LiveTextField';
+import { PanelContent } from './PanelContent';
+
+export function NoteEditor({
+  id,
+  position,
+}: {
+  id: string;
+  position: Point;
+}): ReactElement {
+  const { shownMap, scene, isReadOnly, applyEdit, closePanel } = useCanvas();
+  const note = shownMap.annotations.find(annotation => annotation.id === id);
+  const [isNew] = useState(note === undefined);
+
+  /** A note without text is not kept. */
+  function setNoteText(map: Ecomap, text: string): Ecomap {
+    if (text === '') {
+      return deleteAnnotations(map, [id]);
+    }
+    return map.annotations.some(annotation => annotation.id === id)
+      ? setAnnotationText(map, id, text)
+      : addTextAnnotation(map, id, text, getNewNotePlacement(scene, position));
+  }
+
+  function removeNote(): void {
+    applyEdit(map => deleteAnnotations(map, [id]));
+    closePanel();
+  }
+
+  return (
+    <PanelContent
+      title="Note"
+      deleteAction={{ label: 'Delete note', onPress: removeNote }}
+    >
+      <LiveTextField
+        label="Note text"
+        isLabelHidden
+        multiline
+        autoFocus={isNew && !isReadOnly}
+        placeholder="Write a note to show on the ecomap"
+        value={note?.text ?? ''}
+        maxLength={TEXT_LIMITS.annotationText}
+        edit={setNoteText}
+      />
+    </PanelContent>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ViewStyle } from 'react-native';
+import type { ViewInsets } from '../surface/surfaceTypes';
+import { BAR_GAP, type CanvasLayout } from '../useCanvasLayout';
+
+export type PanelSide = 'left' | 'right' | 'bottom';
+
+export const CARD_WIDTH = 360;
+const MAX_SHEET_HEIGHT_SHARE = 0.55;
+/** The height above a sheet that stays free for the selected element. */
+const MIN_VISIBLE_HEIGHT = 120;
+const MIN_SHEET_HEIGHT = 160;
+
+/** selectionRight is the selected element's right edge on screen, if an element is selected. */
+export function choosePanelSide(
+  layout: CanvasLayout,
+  selectionRight: number | undefined,
+): PanelSide {
+  if (!layout.isWide) {
+    return 'bottom';
+  }
+  const rightCardLeft = layout.width - layout.margins.right - CARD_WIDTH;
+  return layout.hasRail &&
+    selectionRight !== undefined &&
+    selectionRight > rightCardLeft
+    ? 'left'
+    : 'right';
+}
+
+export function getPanelStyle(
+  layout: CanvasLayout,
+  side: PanelSide,
+): ViewStyle {
+  const { height, keyboardHeight, barInsets, margins, hasRail } = layout;
+  if (side === 'bottom') {
+    const freeHeight =
+      height - keyboardHeight - barInsets.top - MIN_VISIBLE_HEIGHT;
+    const maxHeight = Math.max(
+      Math.min(height * MAX_SHEET_HEIGHT_SHARE, freeHeight),
+      MIN_SHEET_HEIGHT,
+    );
+    return {
+      left: 0,
+      right: 0,
+      bottom: keyboardHeight,
+      maxHeight,
+      paddingBottom: keyboardHeight > 0 ? 0 : margins.bottom,
+    };
+  }
+  const bottom = Math.max(margins.bottom, keyboardHeight + BAR_GAP);
+  // In a short window the card needs the height of the top bars too.
+  const top = hasRail ? barInsets.top : margins.top;
+  return {
+    [side]: barInsets[side],
+    bottom,
+    width: CARD_WIDTH,
+    maxHeight: height - top - bottom,
+  };
+}
+
+/** Returns the insets of the area that no bar, panel or keyboard covers. */
+export function getPanelInsets(
+  layout: CanvasLayout,
+  side: PanelSide,
+  panelHeight: number,
+): ViewInsets {
+  const { barInsets, keyboardHeight } = layout;
+  if (side === 'bottom') {
+    return { ...barInsets, bottom: keyboardHeight + panelHeight + BAR_GAP };
+  }
+  return {
+    ...barInsets,
+    bottom: Math.max(barInsets.bottom, keyboardHeight + BAR_GAP),
+    [side]: barInsets[side] + CARD_WIDTH + BAR_GAP,
+  };
+}

@@ -1,0 +1,6 @@
+import { AccessibilityInfo } from 'react-native';
+import type { ScreenReader } from '../ScreenReader';
+
+export const screenReader: ScreenReader = {
+  focusView: view => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
