@@ -2,7 +2,11 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
-import { createGraphics, type Graphics } from '../src/diagram/skia/graphics';
+import {
+  createGraphics,
+  type Graphics,
+  type SkiaApi,
+} from '../src/diagram/skia/graphics';
 import { createFontLoader } from './fonts/fontPaths';
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
@@ -18,5 +22,7 @@ export async function createNodeGraphics(): Promise<Graphics> {
     initializeCanvasKit(),
     fontLoader.loadFonts(),
   ]);
-  return createGraphics(JsiSkApi(canvasKit), fontFiles);
+  // The CommonJS build has its own copy of the type declarations.
+  const skia = JsiSkApi(canvasKit) as unknown as SkiaApi;
+  return createGraphics(skia, fontFiles);
 }

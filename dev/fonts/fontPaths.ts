@@ -16,9 +16,16 @@ function getNotoSansPath(family: string, subset: string = family): string {
   return `node_modules/@fontsource/${name}/files/${name}-${subset}-500-normal.woff`;
 }
 
+/** Noto Color Emoji in COLRv1, which CanvasKit draws, split over numbered files. */
+const EMOJI_PATHS = Array.from(
+  { length: 11 },
+  (_, index) =>
+    `node_modules/@infolektuell/noto-color-emoji/files/${index}.woff2`,
+);
+
 /** CanvasKit has no system fonts, so these stand in for a device's. */
 const FALLBACK_PATHS = [
-  'node_modules/twemoji-colr-font/twemoji.woff2',
+  ...EMOJI_PATHS,
   getNotoSansPath('arabic'),
   getNotoSansPath('hebrew'),
   getNotoSansPath('devanagari'),

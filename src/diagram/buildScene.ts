@@ -19,7 +19,7 @@ import type { TextMeasurer } from './text/TextMeasurer';
 
 const EMPTY_LAYER: never[] = [];
 
-/** The latest layer that starts with each element. */
+/** For each first element, the layer that the latest scene had. */
 const latestLayers = new WeakMap<SceneElement, SceneElement[]>();
 
 /** Returns an earlier array with the same elements, if there is one. */
@@ -28,11 +28,9 @@ function internLayer<T extends SceneElement>(elements: T[]): T[] {
     return EMPTY_LAYER;
   }
   const latestLayer = latestLayers.get(elements[0]);
-  if (latestLayer && hasSameItems(latestLayer, elements)) {
-    return latestLayer as T[];
-  }
-  latestLayers.set(elements[0], elements);
-  return elements;
+  return latestLayer && hasSameItems(latestLayer, elements)
+    ? (latestLayer as T[])
+    : elements;
 }
 
 const buildNodeLayer = memoizeByKey(
@@ -64,18 +62,21 @@ const getLayerBounds = memoizeByKey((layer: SceneElement[]) =>
   unionBounds(layer.map(element => element.bounds)),
 );
 
+// Keyed by the centre, which undo steps share, so the history retains no old scenes.
 const assembleScene = memoizeByKey(
   (
+    _center: NodeElement,
     nodes: NodeElement[],
     connections: ConnectionElement[],
     ink: SceneElement[],
     notes: SceneElement[],
     marks: SceneElement[],
   ): Scene => {
-    const layerBounds = [connections, nodes, ink, notes, marks]
-      .filter(layer => layer.length > 0)
-      .map(layer => getLayerBounds(layer));
-    const bounds = unionBounds(layerBounds);
+    const layers = [connections, nodes, ink, notes, marks].filter(
+      layer => layer.length > 0,
+    );
+    layers.forEach(layer => latestLayers.set(layer[0], layer));
+    const bounds = unionBounds(layers.map(layer => getLayerBounds(layer)));
     return { connections, nodes, ink, notes, marks, bounds };
   },
 );
@@ -98,7 +99,7 @@ export function buildScene(
   const marks = comparison
     ? buildComparisonMarks(comparison, nodes, connections, notes, measurer)
     : EMPTY_LAYER;
-  return assembleScene(nodes, connections, ink, notes, marks);
+  return assembleScene(center, nodes, connections, ink, notes, marks);
 }
 
 /** Returns every element in drawing order. */

@@ -1,5 +1,6 @@
 import { getStroke } from 'perfect-freehand';
 import type { InkPoint } from '../../domain/ecomap';
+import { getDistance } from '../geometry';
 
 /**
  * Path data is in twentieths of a point. Vertices are even integers, 0.1 pt
@@ -51,18 +52,34 @@ function formatSpline(vertices: number[][], minSpacing: number): string {
   return `M${startX} ${startY}t${offsets.join(' ').replace(/ -/g, '-')}`;
 }
 
+/**
+ * Returns [x, y, pressure] in path units. A stylus reports points far more
+ * densely than a stroke can show, and each one kept costs time in the outline.
+ */
+function sampleVertices(points: InkPoint[], strokeWidth: number): number[][] {
+  const minSpacing = VERTEX_SPACING * strokeWidth;
+  const vertices: number[][] = [];
+  let previous: InkPoint | undefined;
+  points.forEach((point, index) => {
+    if (
+      !previous ||
+      index === points.length - 1 ||
+      getDistance(previous, point) >= minSpacing
+    ) {
+      const { x, y, p } = point;
+      vertices.push([x * INK_UNITS_PER_POINT, y * INK_UNITS_PER_POINT, p]);
+      previous = point;
+    }
+  });
+  return vertices;
+}
+
 /** Returns the path to stroke for points of one pressure. */
 export function formatInkCenterLine(
   points: InkPoint[],
   strokeWidth: number,
 ): string {
-  return formatSpline(
-    points.map(({ x, y }) => [
-      x * INK_UNITS_PER_POINT,
-      y * INK_UNITS_PER_POINT,
-    ]),
-    VERTEX_SPACING * strokeWidth * INK_UNITS_PER_POINT,
-  );
+  return formatSpline(sampleVertices(points, strokeWidth), 0);
 }
 
 /** Returns the path to fill for points of varying pressure. */
@@ -71,21 +88,14 @@ export function formatInkOutline(
   strokeWidth: number,
 ): string {
   const size = strokeWidth * INK_UNITS_PER_POINT;
-  const outline = getStroke(
-    points.map(({ x, y, p }) => [
-      x * INK_UNITS_PER_POINT,
-      y * INK_UNITS_PER_POINT,
-      p,
-    ]),
-    {
-      size,
-      thinning: THINNING,
-      streamline: STREAMLINE,
-      smoothing: VERTEX_SPACING,
-      simulatePressure: false,
-      last: true,
-    },
-  );
+  const outline = getStroke(sampleVertices(points, strokeWidth), {
+    size,
+    thinning: THINNING,
+    streamline: STREAMLINE,
+    smoothing: VERTEX_SPACING,
+    simulatePressure: false,
+    last: true,
+  });
   // Round caps come with many more vertices than a spline needs.
   return `${formatSpline(outline, (VERTEX_SPACING * size) / 2)}z`;
 }

@@ -12,6 +12,7 @@ import {
 import type { FontFiles } from '../../services/FontLoader';
 import { BoundedCache } from '../BoundedCache';
 import type { TextShape } from '../scene';
+import { splitEmojiRuns } from '../text/emojiRuns';
 import { sanitizeLine } from '../text/sanitizeText';
 import type { TextDirection } from '../text/textDirection';
 import type { TextMeasurer } from '../text/TextMeasurer';
@@ -127,13 +128,19 @@ export class Typesetter implements TextMeasurer {
   private createParagraph(text: string, style: LineStyle): SkParagraph {
     const builder = this.builders[style.direction];
     builder.reset();
-    builder.pushStyle({
-      color: this.skia.Color(style.color),
-      fontFamilies: [fontNames[style.fontWeight], ...this.fallbackFamilies],
-      fontSize: SHAPING_FONT_SIZE,
-      fontStyle: { weight: style.fontWeight },
-    });
-    builder.addText(text);
+    for (const run of splitEmojiRuns(text)) {
+      builder.pushStyle({
+        color: this.skia.Color(style.color),
+        // Inter has plain glyphs for some emoji, such as the heart, which Skia would prefer.
+        fontFamilies: run.isEmoji
+          ? this.fallbackFamilies
+          : [fontNames[style.fontWeight], ...this.fallbackFamilies],
+        fontSize: SHAPING_FONT_SIZE,
+        fontStyle: { weight: style.fontWeight },
+      });
+      builder.addText(run.text);
+      builder.pop();
+    }
     const paragraph = builder.build();
     paragraph.layout(LAYOUT_WIDTH);
     return paragraph;

@@ -9,7 +9,8 @@ import {
   getBoundsSize,
   unionBounds,
 } from '../geometry';
-import type { Bounds, SceneElement } from '../scene';
+import { memoizeByKey } from '../memoizeByKey';
+import type { Bounds, Scene, SceneElement } from '../scene';
 import { drawElements } from './drawScene';
 import type { Graphics } from './graphics';
 
@@ -67,39 +68,45 @@ function getElementsBounds(elements: SceneElement[]): Bounds {
   return unionBounds(elements.map(element => element.bounds));
 }
 
+// Keeps the latest picture, since a save after a pan or a rename has the same scene.
+const renderSceneThumbnail = memoizeByKey(
+  (graphics: Graphics, scene: Scene): string => {
+    const diagram = [...scene.connections, ...scene.nodes];
+    const area = expandBounds(
+      getElementsBounds(diagram),
+      MAX_ANNOTATION_DISTANCE,
+    );
+    const annotations = [
+      ...scene.ink.slice(-MAX_THUMBNAIL_STROKE_COUNT),
+      ...scene.notes,
+    ].filter(element => containsPoint(area, getBoundsCenter(element.bounds)));
+    const elements = [...diagram, ...annotations];
+
+    const content = expandBounds(getElementsBounds(elements), THUMBNAIL_MARGIN);
+    const { width, height } = getBoundsSize(content);
+    const { x, y } = getBoundsCenter(content);
+    const scale = Math.min(
+      THUMBNAIL_WIDTH / width,
+      THUMBNAIL_HEIGHT / height,
+      MAX_THUMBNAIL_SCALE,
+    );
+    const halfWidth = THUMBNAIL_WIDTH / scale / 2;
+    const halfHeight = THUMBNAIL_HEIGHT / scale / 2;
+    const bounds = {
+      left: x - halfWidth,
+      top: y - halfHeight,
+      right: x + halfWidth,
+      bottom: y + halfHeight,
+    };
+    return renderPng(
+      graphics,
+      { bounds, scale, background: colors.SURFACE },
+      canvas => drawElements(canvas, elements, graphics),
+    );
+  },
+);
+
 /** Returns, as base64, a PNG of the diagram and the annotations near it. */
 export function renderThumbnail(state: MapState, graphics: Graphics): string {
-  const scene = buildScene(state, graphics);
-  const diagram = [...scene.connections, ...scene.nodes];
-  const area = expandBounds(
-    getElementsBounds(diagram),
-    MAX_ANNOTATION_DISTANCE,
-  );
-  const annotations = [
-    ...scene.ink.slice(-MAX_THUMBNAIL_STROKE_COUNT),
-    ...scene.notes,
-  ].filter(element => containsPoint(area, getBoundsCenter(element.bounds)));
-  const elements = [...diagram, ...annotations];
-
-  const content = expandBounds(getElementsBounds(elements), THUMBNAIL_MARGIN);
-  const { width, height } = getBoundsSize(content);
-  const { x, y } = getBoundsCenter(content);
-  const scale = Math.min(
-    THUMBNAIL_WIDTH / width,
-    THUMBNAIL_HEIGHT / height,
-    MAX_THUMBNAIL_SCALE,
-  );
-  const halfWidth = THUMBNAIL_WIDTH / scale / 2;
-  const halfHeight = THUMBNAIL_HEIGHT / scale / 2;
-  const bounds = {
-    left: x - halfWidth,
-    top: y - halfHeight,
-    right: x + halfWidth,
-    bottom: y + halfHeight,
-  };
-  return renderPng(
-    graphics,
-    { bounds, scale, background: colors.SURFACE },
-    canvas => drawElements(canvas, elements, graphics),
-  );
+  return renderSceneThumbnail(graphics, buildScene(state, graphics));
 }

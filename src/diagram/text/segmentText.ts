@@ -12,7 +12,8 @@ export interface Segment {
 /** Han, kana, full-width forms and emoji, which need no space to break. */
 const IDEOGRAPH =
   /^[\u2600-\u27BF\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF\u{1F000}-\u{3FFFF}]/u;
-const BREAK_AFTER = /^[-/\u2010\u2013\u2014\u200B]/;
+/** Dashes, the slash, the zero-width space, and the Thai and Lao vowel that ends a syllable. */
+const BREAK_AFTER = /^[-/\u2010\u2013\u2014\u200B\u0E30\u0EB0]/;
 /** The Thai and Lao vowels that start a syllable. These scripts put no space between words. */
 const BREAK_BEFORE = /^[\u0E40-\u0E44\u0EC0-\u0EC4]/;
 const NO_BREAK_AFTER = /^[([{‘“（［｛「『【〈《〔\u00A0\u202F]/;
