@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import { fixedWidthMeasurer } from '../../../../dev/testing/fixedWidthMeasurer';
+import { graphemeMeasurer } from '../../../../dev/testing/graphemeMeasurer';
 import { createTextShape } from '../textShapes';
 
 function createShape(text, options = {}) {
@@ -13,7 +13,7 @@ function createShape(text, options = {}) {
       color: '#000000',
       ...options,
     },
-    fixedWidthMeasurer,
+    graphemeMeasurer,
   );
 }
 

@@ -1,12 +1,12 @@
 /** @jest-environment node */
-import { fixedWidthMeasurer } from '../../../../dev/testing/fixedWidthMeasurer';
+import { graphemeMeasurer } from '../../../../dev/testing/graphemeMeasurer';
 import { wrapText } from '../wrapText';
 
 function wrapToColumns(text, columnCount, isBalanced = false) {
   return wrapText(
     text,
     { maxWidth: columnCount, fontSize: 2, fontWeight: 400, isBalanced },
-    fixedWidthMeasurer,
+    graphemeMeasurer,
   );
 }
 
