@@ -14,6 +14,8 @@ const THINNING = 0.6;
 const STREAMLINE = 0.2;
 /** The distance within which a further vertex adds no visible detail, in stroke widths. */
 const VERTEX_SPACING = 0.4;
+/** The same for the centre line, whose turns the outer edge of the stroke magnifies. */
+const SAMPLE_SPACING = 0.25;
 
 /** Returns strokeWidth at pressure 0.5, as perfect-freehand does. */
 export function getInkWidth(strokeWidth: number, pressure: number): number {
@@ -57,7 +59,7 @@ function formatSpline(vertices: number[][], minSpacing: number): string {
  * densely than a stroke can show, and each one kept costs time in the outline.
  */
 function sampleVertices(points: InkPoint[], strokeWidth: number): number[][] {
-  const minSpacing = VERTEX_SPACING * strokeWidth;
+  const minSpacing = SAMPLE_SPACING * strokeWidth;
   const vertices: number[][] = [];
   let previous: InkPoint | undefined;
   points.forEach((point, index) => {

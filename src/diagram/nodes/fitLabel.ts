@@ -28,6 +28,8 @@ const LINE_HEIGHT = 1.22;
 const GLYPH_HEIGHT = 1.1;
 /** In radii. A wider label of several words looks better on two lines. */
 const MAX_SINGLE_LINE_WIDTH = 1.35;
+/** A shorter word, such as a number, would look lost on a line of its own. */
+const MIN_WORD_LENGTH = 3;
 /** In radii. Once words must break, any wider word may. */
 const MAX_UNBROKEN_WORD_WIDTH = 1.5;
 
@@ -55,9 +57,9 @@ function fitSegments(
   const iconSize = ICON_SIZE * scale;
   const headerHeight = hasIcon ? iconSize + ICON_GAP * scale : 0;
   const lift = hasIcon ? ICON_LIFT * scale : 0;
-  const hasSeveralWords = segments
-    .slice(0, -1)
-    .some(({ spaceWidth }) => spaceWidth > 0);
+  const wordCount = segments.filter(
+    ({ text, spaceWidth }) => spaceWidth > 0 && text.length >= MIN_WORD_LENGTH,
+  ).length;
 
   for (let lineCount = 1; lineCount <= segments.length; lineCount++) {
     const top = -(headerHeight + lineCount * lineHeight) / 2 - lift;
@@ -72,7 +74,7 @@ function fitSegments(
           innerRadius,
           Math.abs(getMiddleY(index)) + (fontSize * GLYPH_HEIGHT) / 2,
         ),
-        lineCount === 1 && hasSeveralWords
+        lineCount === 1 && wordCount > 1
           ? MAX_SINGLE_LINE_WIDTH * radius
           : Infinity,
       );

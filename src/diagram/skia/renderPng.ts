@@ -49,7 +49,9 @@ export function renderPng(
   }
   try {
     const canvas = surface.getCanvas();
-    canvas.clear(skia.Color(background ?? 'transparent'));
+    if (background) {
+      canvas.clear(skia.Color(background));
+    }
     canvas.scale(scale, scale);
     canvas.translate(-bounds.left, -bounds.top);
     draw(canvas);

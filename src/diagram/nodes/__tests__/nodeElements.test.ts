@@ -90,6 +90,10 @@ test('two words that nearly span the circle take two lines', () => {
   expect(listLines(buildNode('Football club'))).toHaveLength(2);
 });
 
+test('a number stays on the line of its word', () => {
+  expect(listLines(buildNode('Healthcare 1'))).toHaveLength(1);
+});
+
 test('a label shrinks before it displaces the icon', () => {
   const node = buildNode('Psychotherapists');
   expect(listLines(node)[0].fontSize).toBeLessThan(14);
