@@ -1,0 +1,62 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { FormTextField } from '../../../components/common/FormTextField';
+import { useLibrary, useSettings } from '../../../contexts/AppStateContext';
+import { TEXT_LIMITS } from '../../../domain/limits';
+import { fieldSchemas } from '../../../domain/schema';
+import { TaskContent } from './TaskContent';
+import { useDialogTask } from './useDialogTask';
+import type { EntryDialogProps } from './useLibraryDialog';
+
+const resolver = joiResolver(Joi.object({ title: fieldSchemas.title.trim() }));
+
+export function RenameForm({ entry, dialog }: EntryDialogProps): ReactElement {
+  const library = useLibrary();
+  const { hideLibraryDetails } = useSettings();
+  const task = useDialogTask();
+  const { control, handleSubmit, formState } = useForm<{ title: string }>({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { title: hideLibraryDetails ? '' : entry.unmarkedTitle },
+  });
+
+  const submitForm = handleSubmit(({ title }) =>
+    task.runTask(async () => {
+      await library.renameMap(entry.key, title);
+      dialog.close();
+    }, "Couldn't rename the ecomap. Free up space and try again."),
+  );
+
+  return (
+    <TaskContent
+      title="Rename ecomap"
+      message={
+        hideLibraryDetails
+          ? 'The current title is hidden. Type the new one.'
+          : undefined
+      }
+      task={task}
+      confirmAction={{
+        label: 'Save',
+        isDisabled: !formState.isValid,
+        onPress: () => submitForm(),
+      }}
+      onCancel={dialog.close}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        invalidMessage="Enter a title."
+        maxLength={TEXT_LIMITS.title}
+        autoFocus
+        selectTextOnFocus
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+    </TaskContent>
+  );
+}

@@ -1,0 +1,36 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useWindowLayout,
+  type WindowLayout,
+} from '../../hooks/useWindowLayout';
+
+interface LibraryLayout extends WindowLayout {
+  /** The width between the screen margins. */
+  contentWidth: number;
+  /** The window is a phone's, in either orientation. */
+  isCompact: boolean;
+  gap: number;
+  columnCount: number;
+  cardWidth: number;
+}
+
+const MIN_REGULAR_HEIGHT = 500;
+const COMPACT = { gap: 12, minCardWidth: 150 };
+const REGULAR = { gap: 16, minCardWidth: 220 };
+
+export function useLibraryLayout(): LibraryLayout {
+  const layout = useWindowLayout();
+  const { left, right } = useSafeAreaInsets();
+  const contentWidth = layout.width - left - right - 2 * layout.screenMargin;
+  const isCompact = !layout.isWide || layout.height < MIN_REGULAR_HEIGHT;
+  const { gap, minCardWidth } = isCompact ? COMPACT : REGULAR;
+  const minColumnWidth = minCardWidth * Math.max(layout.fontScale, 1) + gap;
+  // Rounding keeps two columns on the narrowest phones.
+  const roundCount = layout.isWide ? Math.floor : Math.round;
+  const columnCount = Math.max(
+    roundCount((contentWidth + gap) / minColumnWidth),
+    1,
+  );
+  const cardWidth = (contentWidth + gap) / columnCount - gap;
+  return { ...layout, contentWidth, isCompact, gap, columnCount, cardWidth };
+}
