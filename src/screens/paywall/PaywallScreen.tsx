@@ -61,7 +61,7 @@ export function PaywallScreen({
         style={styles.scroll}
         contentContainerStyle={{
           padding: screenMargin,
-          paddingBottom: notice ? 0 : safeArea.bottom + 8,
+          paddingBottom: safeArea.bottom + 8,
         }}
       >
         <View style={styles.column}>

@@ -7,7 +7,11 @@ import { useLibraryState, useSettings } from '../../contexts/AppStateContext';
 import type { StorageLocation } from '../../storage/MapLibrary';
 import { SettingsGroup } from './SettingsGroup';
 import { SettingsRow } from './SettingsRow';
-import { BACKUP_NOTE, STORAGE_DESCRIPTIONS, SWITCH_TEXT } from './storageText';
+import {
+  BACKUP_NOTE,
+  getSwitchConfirmation,
+  STORAGE_DESCRIPTIONS,
+} from './storageText';
 import { TransferProgress } from './TransferProgress';
 import { useStorageActions } from './useStorageActions';
 
@@ -18,9 +22,10 @@ export function StorageGroup(): ReactElement {
     useStorageActions();
   const [locationToConfirm, setLocationToConfirm] = useState<StorageLocation>();
   const isBusy = runningAction !== null || transferProgress !== null;
-  const isDirectoryLost =
-    storage === 'cloud' &&
-    (cloudStatus === 'revoked' || cloudStatus === 'notSelected');
+  const isCloudLost = storage === 'cloud' && cloudStatus !== 'available';
+  const isSignedOut = cloudStatus === 'unavailable';
+  const confirmation =
+    locationToConfirm && getSwitchConfirmation(locationToConfirm, cloudStatus);
 
   function closeDialog(): void {
     setLocationToConfirm(undefined);
@@ -37,15 +42,22 @@ export function StorageGroup(): ReactElement {
         label="Keep ecomaps in my cloud drive"
         description={STORAGE_DESCRIPTIONS[storage][cloudStatus]}
         value={storage === 'cloud'}
-        isDisabled={isBusy || isDirectoryLost || cloudStatus === 'unavailable'}
+        isDisabled={isBusy || isCloudLost || isSignedOut}
         onChange={isOn => setLocationToConfirm(isOn ? 'cloud' : 'local')}
       />
       {transferProgress && <TransferProgress {...transferProgress} />}
-      {isDirectoryLost && (
+      {isCloudLost && !isSignedOut && (
         <SettingsRow
           label="Choose the cloud folder"
           isBusy={runningAction === 'selectDirectory'}
           onPress={selectDirectory}
+        />
+      )}
+      {isCloudLost && (
+        <SettingsRow
+          label="Stop using the cloud drive"
+          isDisabled={isBusy}
+          onPress={() => setLocationToConfirm('local')}
         />
       )}
       <SettingsRow
@@ -56,15 +68,15 @@ export function StorageGroup(): ReactElement {
         isDisabled={isBusy || entries.length === 0}
         onPress={shareAllMaps}
       />
-      <Dialog label="Move ecomaps" onClose={closeDialog}>
-        {locationToConfirm && (
+      <Dialog label="Change storage" onClose={closeDialog}>
+        {confirmation && (
           <DialogContent
-            title={SWITCH_TEXT[locationToConfirm].title}
-            message={SWITCH_TEXT[locationToConfirm].message}
+            title={confirmation.title}
+            message={confirmation.message}
             actions={[
               { label: 'Cancel', variant: 'neutral', onPress: closeDialog },
               {
-                label: 'Move',
+                label: confirmation.actionLabel,
                 onPress: () => confirmSwitch(locationToConfirm),
               },
             ]}

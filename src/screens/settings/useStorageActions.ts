@@ -4,7 +4,7 @@ import { useLibrary } from '../../contexts/AppStateContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import type { StorageLocation } from '../../storage/MapLibrary';
-import { SWITCH_TEXT } from './storageText';
+import { describeSwitchResult } from './storageText';
 
 type StorageAction = 'switchStorage' | 'selectDirectory' | 'shareAllMaps';
 
@@ -66,7 +66,9 @@ export function useStorageActions(): StorageActions {
     }
     await runAction('switchStorage', async () => {
       await library.switchStorage(location);
-      showToast(SWITCH_TEXT[location].successMessage);
+      showToast(
+        describeSwitchResult(location, library.state.getValue().entries),
+      );
     });
   }
 
