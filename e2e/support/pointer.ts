@@ -144,6 +144,16 @@ export function getElement(page, name) {
     .getByRole('button', { name: new RegExp(`^${pattern}([,.]|$)`) });
 }
 
+/** Waits until the page has drawn a whole frame. */
+export function waitForFrame(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
+}
+
 /** Returns the element's box on screen, once no animation is moving it. */
 export async function getElementBox(page, name) {
   const element = getElement(page, name);
@@ -151,6 +161,7 @@ export async function getElementBox(page, name) {
   await expect(async () => {
     box = await element.boundingBox();
     await page.waitForTimeout(ANIMATION_MS);
+    await waitForFrame(page);
     expect(await element.boundingBox()).toEqual(box);
   }).toPass({ intervals: [0], timeout: 30000 });
   return box;

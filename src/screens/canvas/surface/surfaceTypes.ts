@@ -24,7 +24,8 @@ export interface CanvasSurfaceHandle {
   fitBounds(bounds: Bounds, insets: ViewInsets): void;
   /** Pans, and zooms out if needed, as little as brings bounds between the insets. */
   revealBounds(bounds: Bounds, insets: ViewInsets): void;
-  /** Returns the current viewport, or the target of its animation. */
+  setViewport(viewport: Viewport): void;
+  /** Returns the viewport where the latest gesture ended, or the target of the latest animation. */
   getViewport(): Viewport;
 }
 

@@ -76,6 +76,7 @@ export function useViewport(
           animateViewport(
             getRevealingViewport(targetRef.current, bounds, insets, getProps()),
           ),
+        setViewport: animateViewport,
         getViewport: () => targetRef.current,
       };
     },
