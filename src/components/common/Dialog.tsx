@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import {
   Platform,
+  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -78,13 +79,21 @@ export function Dialog({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropOpacity={popoverLeft === undefined ? 0.5 : 0}
+      backdropOpacity={popoverLeft === undefined ? 1 : 0}
       deviceWidth={width}
       deviceHeight={height}
       supportedOrientations={ORIENTATIONS}
       statusBarTranslucent
       onBackButtonPress={onClose}
-      onBackdropPress={isPersistent ? undefined : onClose}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          aria-hidden
+          onPress={isPersistent ? undefined : onClose}
+          style={styles.backdrop}
+        />
+      }
       // On iOS, onModalHide fires before the native dismissal ends.
       {...(Platform.OS === 'ios'
         ? { onDismiss: onHidden }
@@ -111,6 +120,7 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.SCRIM },
   modal: { margin: 0, alignItems: 'center' },
   sheetModal: { justifyContent: 'flex-end' },
   popoverModal: { alignItems: 'flex-start' },

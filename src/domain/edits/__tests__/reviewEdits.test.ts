@@ -1,0 +1,49 @@
+/** @jest-environment node */
+import { createRandomMap } from '../../../../dev/samples/randomMaps';
+import { createFamilyMap } from '../../../../dev/samples/sampleMaps';
+import { EditError } from '../EditError';
+import { deleteNode } from '../nodeEdits';
+import { deleteReview, getMapAtReview, startReview } from '../reviewEdits';
+
+const map = { ...createFamilyMap(), assessmentDate: '2026-10-05' };
+const reviewedMap = startReview(map, 'first', '2027-01-11');
+
+test('the copy keeps the date of the state that it holds', () => {
+  expect(reviewedMap.reviews[0].date).toBe('2026-10-05');
+});
+
+test('starting a review gives the map the current date', () => {
+  expect(reviewedMap.assessmentDate).toBe('2027-01-11');
+});
+
+test('later edits leave the earlier state whole', () => {
+  const editedMap = deleteNode(reviewedMap, 'carmen');
+  expect(getMapAtReview(editedMap, editedMap.reviews[0])).toMatchObject(map);
+});
+
+test('deleting a review keeps the others', () => {
+  const result = deleteReview(
+    startReview(reviewedMap, 'second', '2027-04-01'),
+    'first',
+  );
+  expect(result.reviews.map(({ id }) => id)).toEqual(['second']);
+});
+
+test('the 11th review is refused', () => {
+  const fullMap = { ...map, reviews: Array(10).fill(reviewedMap.reviews[0]) };
+  expect(() => startReview(fullMap, 'extra', '2027-01-11')).toThrow(
+    new EditError('reviewCount'),
+  );
+});
+
+test('a review whose ink would pass the file limit is refused', () => {
+  const inkedMap = createRandomMap({
+    seed: 1,
+    nodeCount: 1,
+    strokeCount: 130,
+    strokePointCount: 1000,
+  });
+  expect(() => startReview(inkedMap, 'extra', '2027-01-11')).toThrow(
+    new EditError('inkPointCount'),
+  );
+});
