@@ -41,13 +41,10 @@ export function CanvasWorkspace({
   const [isExporting, setIsExporting] = useState(false);
 
   function getBackAction(): (() => void) | undefined {
-    if (isExporting) {
-      return () => setIsExporting(false);
-    }
     if (panel || tool !== 'select') {
       return closePanel;
     }
-    return review && (() => showReview(null));
+    return review && !isExporting ? () => showReview(null) : undefined;
   }
   useBackButton(getBackAction());
 
