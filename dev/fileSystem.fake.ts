@@ -220,8 +220,8 @@ export class FakeFileSystem implements FileSystem {
   private setEntry(requestedPath: string, bytes: Uint8Array | null): void {
     this.assertValidName(requestedPath);
     const path = this.findEntry(requestedPath)?.path ?? requestedPath;
-    // The fraction keeps two writes in one millisecond distinct.
-    this.lastModifiedAt = Math.max(Date.now(), this.lastModifiedAt + 0.01);
+    // Two writes never share a time, even under a frozen test clock.
+    this.lastModifiedAt = Math.max(Date.now(), this.lastModifiedAt + 1);
     this.entries.set(getPathKey(path), {
       path,
       bytes,

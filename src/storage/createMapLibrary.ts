@@ -6,6 +6,7 @@ import { parseEcomap } from '../domain/parseEcomap';
 import type { ReceivedFile } from '../services/FilePicker';
 import { readArchive } from './archive';
 import { OpenMaps } from './autosave/OpenMaps';
+import { deleteIndex } from './catalog/indexFile';
 import { duplicateEcomap } from './duplicateEcomap';
 import { discardPath } from './fileOperations';
 import { LibraryScanner } from './LibraryScanner';
@@ -108,7 +109,7 @@ export function createMapLibrary(options: MapLibraryOptions): MapLibrary {
     await thumbnails.deleteThumbnail(key);
     await discardPath(fileSystem, getShareRoot(fileSystem));
     if (!(await catalog.storeIndex())) {
-      await catalog.deleteIndex();
+      await deleteIndex(fileSystem);
     }
   }
 

@@ -27,6 +27,7 @@ export class Autosaver {
   private sessionCount = 0;
   private isPointerDown = false;
   private isDiscarded = false;
+  private isActive = true;
   private timer?: ReturnType<typeof setTimeout>;
 
   /** onActiveChanged reports whether this still has a session or an unsaved edit. */
@@ -80,7 +81,7 @@ export class Autosaver {
       this.saveStatus.setValue('saving');
     }
     // A text field can commit its value while its screen unmounts, after close().
-    this.onActiveChanged(true);
+    this.setActive(true);
     this.scheduleSave(this.sessionCount > 0 ? SAVE_DELAY_MS : 0);
   }
 
@@ -113,8 +114,13 @@ export class Autosaver {
   async discard(): Promise<void> {
     this.isDiscarded = true;
     clearTimeout(this.timer);
-    this.onActiveChanged(false);
+    this.setActive(false);
     await this.draft.log.delete();
+  }
+
+  private setActive(isActive: boolean): void {
+    this.isActive = isActive;
+    this.onActiveChanged(isActive);
   }
 
   private hasUnsavedEdits(): boolean {
@@ -133,7 +139,7 @@ export class Autosaver {
   }
 
   private async runSave(): Promise<void> {
-    if (this.isDiscarded) {
+    if (!this.isActive) {
       return;
     }
     clearTimeout(this.timer);
@@ -148,7 +154,7 @@ export class Autosaver {
     }
     this.saveStatus.setValue(this.hasUnsavedEdits() ? 'saving' : 'saved');
     if (this.sessionCount === 0 && !this.hasUnsavedEdits()) {
-      this.onActiveChanged(false);
+      this.setActive(false);
       await this.draft.log.delete();
     }
   }
@@ -176,10 +182,13 @@ export class Autosaver {
       return;
     }
     await writer.settleInterruptedWrites();
-    const version = await files.findVersionByContent(
-      attempt.content,
-      await mode.listReachableLocations(),
-    );
+    // If the search fails, saving again costs a conflict copy at worst.
+    const version = await files
+      .findVersionByContent(
+        attempt.content,
+        await mode.listReachableLocations(),
+      )
+      .catch(() => undefined);
     this.draft.attempt = undefined;
     if (version) {
       const key = catalog.findRecordOfFile(version.file)?.key ?? createId();

@@ -1,3 +1,4 @@
+import { MapFileError } from '../../domain/MapFileError';
 import { listPaths } from '../fileOperations';
 import { getFileKey, type StoredFile } from '../files/MapFiles';
 import type { MapSession } from '../MapLibrary';
@@ -30,8 +31,11 @@ export class OpenMaps {
         if (draft) {
           this.addAutosaver(draft).flush();
         }
-      } catch {
-        this.context.events.emit('notice', 'saveFailed');
+      } catch (error) {
+        // Free space would not repair a damaged base.
+        if (!(error instanceof MapFileError)) {
+          this.context.events.emit('notice', 'saveFailed');
+        }
       }
     }
   }

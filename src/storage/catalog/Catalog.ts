@@ -3,18 +3,11 @@ import { MapFileError } from '../../domain/MapFileError';
 import { ObservableValue } from '../../domain/ObservableValue';
 import type { Clock } from '../../services/Clock';
 import type { FileSystem } from '../../services/FileSystem';
-import { deleteIfExists, discardPath, readJsonFile } from '../fileOperations';
 import { getFileKey, type StoredFile } from '../files/MapFiles';
 import type { LibraryState, StorageLocation } from '../MapLibrary';
+import { readIndex, writeIndex } from './indexFile';
 import { createLibraryEntries } from './libraryEntries';
 import type { MapRecord } from './MapRecord';
-
-const INDEX_VERSION = 1;
-
-interface IndexFile {
-  version: number;
-  records: MapRecord[];
-}
 
 function isUnchanged(first: StoredFile, second: StoredFile): boolean {
   return (
@@ -34,25 +27,15 @@ export class Catalog {
   });
 
   private readonly records = new Map<string, MapRecord>();
-  private readonly indexPath: string;
   private isIndexStale = false;
 
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly clock: Clock,
-  ) {
-    this.indexPath = `${fileSystem.privateDirectory}/index.json`;
-  }
+  ) {}
 
-  /** The index is a cache: if it is unusable, the files are read again. */
   async loadIndex(): Promise<void> {
-    const index = await readJsonFile<IndexFile>(
-      this.fileSystem,
-      this.indexPath,
-    ).catch(() => undefined);
-    for (const record of index?.version === INDEX_VERSION
-      ? index.records
-      : []) {
+    for (const record of await readIndex(this.fileSystem)) {
       // An unreadable file gets another attempt, as the app may have been updated.
       this.records.set(
         record.key,
@@ -61,32 +44,15 @@ export class Catalog {
     }
   }
 
-  /** Keeps the previous index if the new one cannot be written. Returns false in that case. */
+  /** Returns false if the previous index had to be kept. */
   async storeIndex(): Promise<boolean> {
     if (!this.isIndexStale) {
       return true;
     }
-    const { fileSystem, indexPath } = this;
-    const nextPath = `${indexPath}.next`;
-    const index: IndexFile = {
-      version: INDEX_VERSION,
-      records: this.listRecords(),
-    };
     this.isIndexStale = false;
-    try {
-      await fileSystem.writeFile(nextPath, JSON.stringify(index), 'utf8');
-      await deleteIfExists(fileSystem, indexPath);
-      await fileSystem.moveFile(nextPath, indexPath);
-      return true;
-    } catch {
-      this.isIndexStale = true;
-      await discardPath(fileSystem, nextPath);
-      return false;
-    }
-  }
-
-  async deleteIndex(): Promise<void> {
-    await deleteIfExists(this.fileSystem, this.indexPath);
+    const isStored = await writeIndex(this.fileSystem, this.listRecords());
+    this.isIndexStale ||= !isStored;
+    return isStored;
   }
 
   /** Publishes the records with changes. Those of an unavailable drive are kept but not shown. */

@@ -56,7 +56,7 @@ export class ThumbnailCache {
     const keptPaths = new Set(keys.map(key => this.getPath(key)));
     for (const path of await listPaths(this.fileSystem, this.directory)) {
       if (!keptPaths.has(path)) {
-        await this.fileSystem.deletePath(path);
+        await discardPath(this.fileSystem, path);
       }
     }
   }
