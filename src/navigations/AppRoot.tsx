@@ -14,7 +14,8 @@ export function AppRoot(): ReactElement {
   useLibraryLifecycle();
 
   useEffect(() => {
-    deleteOldExports(fileSystem);
+    // After a failure, the next launch tries again.
+    deleteOldExports(fileSystem).catch(() => {});
   }, [fileSystem]);
 
   async function handleError(): Promise<string> {

@@ -11,7 +11,7 @@ import { ExportSheet } from './export/ExportSheet';
 import { getSelection } from './panel';
 import { PanelHost } from './panels/PanelHost';
 import { CanvasSurface } from './surface/CanvasSurface';
-import { useCanvasCamera } from './useCanvasCamera';
+import { useCanvasCamera } from './camera/useCanvasCamera';
 import { useCanvasLayout } from './useCanvasLayout';
 import { useSurfaceHandlers } from './useSurfaceHandlers';
 

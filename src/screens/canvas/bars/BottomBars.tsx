@@ -5,7 +5,7 @@ import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { useCanvas } from '../CanvasContext';
 import type { PenStyle } from '../surface/surfaceTypes';
-import type { CanvasCamera } from '../useCanvasCamera';
+import type { CanvasCamera } from '../camera/useCanvasCamera';
 import { BAR_GAP, type CanvasLayout } from '../useCanvasLayout';
 import { CanvasHint } from './CanvasHint';
 import { FloatingBar } from './FloatingBar';
@@ -33,6 +33,9 @@ export function BottomBars({
   const { tool, panel } = useCanvas();
   const { margins, barInsets, hasRail, isWide } = layout;
   const isDrawing = tool === 'pen' || tool === 'eraser';
+  const isZoomShown = isWide
+    ? !panel || camera.panelSide !== 'left'
+    : !isDrawing;
   const isCoveredBySheet = panel !== null && !isWide;
 
   return (
@@ -43,7 +46,7 @@ export function BottomBars({
         <Toolbar layout={layout} onArranged={camera.requestFit} />
       </View>
       <View style={[styles.row, { bottom: barInsets.bottom - margins.bottom }]}>
-        {(isWide || !isDrawing) && (
+        {isZoomShown && (
           <FloatingBar style={styles.zoomBar}>
             {isWide ? (
               <Button

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  railButton: { width: 66, height: 62 },
+  railButton: { width: 68, height: 62 },
   barButton: { flex: 1, height: 52 },
   disabled: { opacity: 0.35 },
 });

@@ -4,27 +4,11 @@ import { BAR_GAP, type CanvasLayout } from '../useCanvasLayout';
 
 export type PanelSide = 'left' | 'right' | 'bottom';
 
-export const CARD_WIDTH = 360;
+const CARD_WIDTH = 360;
 const MAX_SHEET_HEIGHT_SHARE = 0.55;
 /** The height above a sheet that stays free for the selected element. */
 const MIN_VISIBLE_HEIGHT = 120;
 const MIN_SHEET_HEIGHT = 160;
-
-/** selectionRight is the selected element's right edge on screen, if an element is selected. */
-export function choosePanelSide(
-  layout: CanvasLayout,
-  selectionRight: number | undefined,
-): PanelSide {
-  if (!layout.isWide) {
-    return 'bottom';
-  }
-  const rightCardLeft = layout.width - layout.margins.right - CARD_WIDTH;
-  return layout.hasRail &&
-    selectionRight !== undefined &&
-    selectionRight > rightCardLeft
-    ? 'left'
-    : 'right';
-}
 
 export function getPanelStyle(
   layout: CanvasLayout,
