@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 
 /** The first page, as PDFium reads it. Sizes are in points. */
@@ -15,7 +16,11 @@ export async function readPdf(
   bytes: Uint8Array,
   bitmapScale: number = 1,
 ): Promise<PdfContent> {
-  const library = await PDFiumLibrary.init();
+  // Jest's React Native preset defines window, so PDFium does not load this itself.
+  const wasm = await readFile(require.resolve('@hyzyla/pdfium/pdfium.wasm'));
+  const library = await PDFiumLibrary.init({
+    wasmBinary: new Uint8Array(wasm).buffer,
+  });
   const document = await library.loadDocument(bytes);
   try {
     const page = document.getPage(0);

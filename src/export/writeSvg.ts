@@ -12,6 +12,8 @@ import { formatNumber, formatNumbers } from './formatNumber';
 import type { ExportPage } from './page/composePage';
 
 type Attributes = Record<string, string | number | undefined>;
+/** The part of a line that stays in position in a viewer that ignores textLength. */
+type TextAnchor = 'left' | 'middle';
 
 /** The fallbacks are narrower than Inter, so labels also fit in a viewer that ignores textLength. */
 const FONT_FAMILY = "Inter, Helvetica, Arial, 'Liberation Sans', sans-serif";
@@ -61,18 +63,21 @@ function getStyleAttributes(style: ShapeStyle): Attributes {
   };
 }
 
-function formatText(shape: TextShape): string {
+function formatText(shape: TextShape, anchor: TextAnchor): string {
   const { x, y, rotation } = shape;
+  const isRightToLeft = shape.direction === 'rtl';
+  const leftAnchor = isRightToLeft ? 'end' : 'start';
   const attributes = {
-    x,
+    x: anchor === 'left' ? x - shape.width / 2 : x,
     y,
+    'text-anchor': anchor === 'left' ? leftAnchor : undefined,
     'font-size': shape.fontSize,
     'font-weight': shape.fontWeight,
     fill: shape.color,
     textLength: shape.width,
     // The default, spacing alone, would break the joins of Arabic.
     lengthAdjust: 'spacingAndGlyphs',
-    direction: shape.direction === 'rtl' ? 'rtl' : undefined,
+    direction: isRightToLeft ? 'rtl' : undefined,
     transform: rotation
       ? `rotate(${formatNumbers([rotation, x, y])})`
       : undefined,
@@ -80,7 +85,7 @@ function formatText(shape: TextShape): string {
   return formatElement('text', attributes, escapeXml(shape.text));
 }
 
-function formatShape(shape: Shape): string {
+function formatShape(shape: Shape, anchor: TextAnchor): string {
   switch (shape.kind) {
     case 'path':
       return formatElement('path', {
@@ -96,17 +101,22 @@ function formatShape(shape: Shape): string {
         ...getStyleAttributes(shape),
       });
     case 'text':
-      return formatText(shape);
+      return formatText(shape, anchor);
   }
 }
 
-function formatGroup(attributes: Attributes, shapes: Shape[]): string {
-  return formatElement('g', attributes, shapes.map(formatShape).join(''));
+function formatGroup(
+  attributes: Attributes,
+  shapes: Shape[],
+  anchor: TextAnchor,
+): string {
+  const content = shapes.map(shape => formatShape(shape, anchor)).join('');
+  return formatElement('g', attributes, content);
 }
 
 function formatLayer(idAttribute: string, elements: SceneElement[]): string[] {
   return elements.map(({ id, shapes }) =>
-    formatGroup({ [idAttribute]: id }, shapes),
+    formatGroup({ [idAttribute]: id }, shapes, 'middle'),
   );
 }
 
@@ -134,6 +144,7 @@ export function writeSvg(page: ExportPage): string {
           transform: formatTransform(page.sidebarTransform),
         },
         shapes,
+        'left',
       ),
     ),
   ];

@@ -28,7 +28,12 @@ const HEADING_STYLE: BlockTextStyle = {
   fontWeight: 600,
   color: colors.TEXT,
 };
-const ROW_STYLE: BlockTextStyle = { ...HEADING_STYLE, fontWeight: 400 };
+// The diagram already uses weight 500. A third font would add a quarter to the time of a PDF.
+const ROW_STYLE: BlockTextStyle = {
+  fontSize: 14,
+  fontWeight: 500,
+  color: colors.TEXT_SECONDARY,
+};
 
 export function translateShapes(
   shapes: Shape[],

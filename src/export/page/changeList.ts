@@ -21,14 +21,14 @@ const CHANGE_KEY: [ChangeKind, string][] = [
 const ITEM_GAP = 8;
 const ITEM_STYLE: BlockTextStyle = {
   fontSize: 13,
-  fontWeight: 400,
-  color: colors.TEXT,
+  fontWeight: 500,
+  color: colors.TEXT_SECONDARY,
 };
 
 function createOverflowNotice(count: number, measurer: TextMeasurer): Block {
   return createTextBlock(
     `The written summary lists ${formatCount(count, 'more change')}.`,
-    { ...ITEM_STYLE, fontWeight: 500, color: colors.TEXT_MUTED },
+    { ...ITEM_STYLE, color: colors.TEXT_MUTED },
     measurer,
   );
 }

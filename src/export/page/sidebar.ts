@@ -2,6 +2,8 @@ import { colors } from '../../constants/theme';
 import { formatPolyline } from '../../diagram/geometry';
 import type { Shape } from '../../diagram/scene';
 import type { TextMeasurer } from '../../diagram/text/TextMeasurer';
+import type { Connection } from '../../domain/ecomap';
+import { getPairKey } from '../../domain/endpoints';
 import type { ExportContent } from '../exportContent';
 import {
   COLUMN_WIDTH,
@@ -48,6 +50,18 @@ function createTitleBlock(
   return stackBlocks([titleText, ...details], 4);
 }
 
+/** A comparison also draws the connections that were removed. */
+function listDrawnConnections({
+  state,
+  comparison,
+}: ExportContent): Connection[] {
+  const pairKeys = new Set(state.connections.map(getPairKey));
+  const removedConnections = comparison?.earlierState.connections.filter(
+    connection => !pairKeys.has(getPairKey(connection)),
+  );
+  return [...state.connections, ...(removedConnections ?? [])];
+}
+
 /** The list of changes is cut to pageHeight. The title block and the legend never are, so height can exceed it. */
 export function createSidebar(
   content: ExportContent,
@@ -67,9 +81,10 @@ export function createSidebar(
   };
 
   addSection('title-block', createTitleBlock(content, measurer));
-  const { state, comparison, changesHeading } = content;
-  if (showLegend && state.connections.length > 0) {
-    addSection('legend', createLegend(state.connections, measurer));
+  const { comparison, changesHeading } = content;
+  const connections = listDrawnConnections(content);
+  if (showLegend && connections.length > 0) {
+    addSection('legend', createLegend(connections, measurer));
   }
   if (comparison) {
     const changeList = createChangeList(

@@ -1,6 +1,6 @@
 import '../polyfills';
-import { create as parseFont, type Font } from '@cantoo/fontkit';
-import type { PDFFont, PDFName, PDFPage } from '@cantoo/pdf-lib';
+import { create as parseFont, type Font, type Glyph } from '@cantoo/fontkit';
+import type { PDFDocument, PDFFont, PDFName, PDFPage } from '@cantoo/pdf-lib';
 import { fontNames, type FontWeight } from '../../constants/theme';
 import { getBoundsSize } from '../../diagram/geometry';
 import type { TextShape } from '../../diagram/scene';
@@ -10,9 +10,13 @@ import { renderPng } from '../../diagram/skia/renderPng';
 import { formatNumber, formatNumbers } from '../formatNumber';
 import { formatColor } from './pdfOperators';
 
+type Fontkit = Parameters<PDFDocument['registerFontkit']>[0];
+
 interface EmbeddedFont {
   pdfFont: PDFFont;
   resourceName: PDFName;
+  /** The hexadecimal code in the subset of each glyph id used so far. */
+  glyphCodes: Map<number, string>;
 }
 
 /** A 14 pt label prints at about 480 dpi. */
@@ -23,6 +27,22 @@ const IMAGE_EXTENTS = { side: 0.25, ascent: 1.375, descent: 0.75 };
 const COMPLEX_LAYOUT_CHARACTER =
   /[\p{Emoji_Presentation}\p{Default_Ignorable_Code_Point}]/u;
 const HEX_DIGITS_PER_GLYPH = 4;
+
+/** glyphs is the layout of text. encodeText repeats that slow layout, so it runs only to add new glyphs to the subset. */
+function encodeGlyphs(
+  { pdfFont, glyphCodes }: EmbeddedFont,
+  text: string,
+  glyphs: Glyph[],
+): string[] {
+  if (glyphs.some(({ id }) => !glyphCodes.has(id))) {
+    const hexText = pdfFont.encodeText(text).asString();
+    glyphs.forEach(({ id }, index) => {
+      const start = index * HEX_DIGITS_PER_GLYPH;
+      glyphCodes.set(id, hexText.slice(start, start + HEX_DIGITS_PER_GLYPH));
+    });
+  }
+  return glyphs.map(({ id }) => glyphCodes.get(id)!);
+}
 
 /** Writes a line as text in a subset of Inter or, if Inter lacks a character, as an image drawn by Skia. */
 export class PdfTextWriter {
@@ -61,14 +81,15 @@ export class PdfTextWriter {
   private async embedFont(weight: FontWeight): Promise<EmbeddedFont> {
     const { doc: document, node } = this.page;
     // pdf-lib gets the parsed font, so that its layout tables are decoded only once.
-    document.registerFontkit({ create: () => this.getFont(weight) });
+    // The two packages' Font types differ only in whether a table can be null.
+    document.registerFontkit({ create: () => this.getFont(weight) } as Fontkit);
     const pdfFont = await document.embedFont(
       this.graphics.fontFiles.inter[weight],
       // A prefix of six capitals and a plus sign marks a subset.
       { subset: true, customName: `KITHMP+${fontNames[weight]}` },
     );
     const resourceName = node.newFontDictionary('Font', pdfFont.ref);
-    const embeddedFont = { pdfFont, resourceName };
+    const embeddedFont = { pdfFont, resourceName, glyphCodes: new Map() };
     this.embeddedFonts.set(weight, embeddedFont);
     return embeddedFont;
   }
@@ -87,11 +108,11 @@ export class PdfTextWriter {
   /** pdf-lib's drawText ignores kerning and mark positions, so each glyph is placed here. */
   private async formatGlyphs(shape: TextShape): Promise<string> {
     const { text, fontSize, fontWeight } = shape;
-    const { pdfFont, resourceName } =
+    const embeddedFont =
       this.embeddedFonts.get(fontWeight) ?? (await this.embedFont(fontWeight));
     const font = this.getFont(fontWeight);
     const { glyphs, positions, advanceWidth } = font.layout(text);
-    const glyphCodes = pdfFont.encodeText(text).asString();
+    const codes = encodeGlyphs(embeddedFont, text, glyphs);
     const pointsPerUnit = fontSize / font.unitsPerEm;
     // TJ moves the pen left by thousandths of an em.
     const formatShift = (units: number): string =>
@@ -99,8 +120,7 @@ export class PdfTextWriter {
 
     const glyphOperators = (positions ?? []).map(
       ({ xAdvance, xOffset, yOffset }, index) => {
-        const start = index * HEX_DIGITS_PER_GLYPH;
-        const code = glyphCodes.slice(start, start + HEX_DIGITS_PER_GLYPH);
+        const code = codes[index];
         const kerning = xAdvance - xOffset - glyphs[index].advanceWidth;
         const operator = `[${formatShift(xOffset)}<${code}>${formatShift(
           kerning,
@@ -111,7 +131,7 @@ export class PdfTextWriter {
       },
     );
     return [
-      `BT ${resourceName} ${formatNumber(fontSize)} Tf`,
+      `BT ${embeddedFont.resourceName} ${formatNumber(fontSize)} Tf`,
       `${formatColor(shape.color)} rg`,
       `${formatNumber((-advanceWidth * pointsPerUnit) / 2)} 0 Td`,
       ...glyphOperators,

@@ -1,7 +1,8 @@
-import parsePath from 'svgpath';
 import type { CircleShape, PathShape, ShapeStyle } from '../../diagram/scene';
+import type { SkiaApi } from '../../diagram/skia/graphics';
 import type { Point } from '../../domain/ecomap';
 import { formatNumbers } from '../formatNumber';
+import { formatPath, listCircleCommands, parsePathData } from './pdfPath';
 
 // Operators are written as text (ISO 32000-1, sections 8 and 9). pdf-lib's
 // drawSvgPath distorts quadratic curves, and allocates an object per number,
@@ -22,81 +23,6 @@ export function formatTransform({
   scale,
 }: Point & { scale: number }): string {
   return `${formatNumbers([scale, 0, 0, scale, x, y])} cm`;
-}
-
-function formatCoordinates(x: number, y: number): string {
-  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
-}
-
-function formatCurve(
-  x1: number,
-  y1: number,
-  x2: number,
-  y2: number,
-  x: number,
-  y: number,
-): string {
-  const controlPoints = `${formatCoordinates(x1, y1)} ${formatCoordinates(
-    x2,
-    y2,
-  )}`;
-  return `${controlPoints} ${formatCoordinates(x, y)} c`;
-}
-
-/** Converts SVG path data. PDF has only absolute lines and cubic curves. */
-export function formatPathData(data: string): string {
-  const operators: string[] = [];
-  parsePath(data)
-    .abs()
-    .unshort()
-    .unarc()
-    .iterate((segment, _index, startX, startY) => {
-      switch (segment[0]) {
-        case 'M':
-          operators.push(`${formatCoordinates(segment[1], segment[2])} m`);
-          break;
-        case 'L':
-          operators.push(`${formatCoordinates(segment[1], segment[2])} l`);
-          break;
-        case 'H':
-          operators.push(`${formatCoordinates(segment[1], startY)} l`);
-          break;
-        case 'V':
-          operators.push(`${formatCoordinates(startX, segment[1])} l`);
-          break;
-        case 'C': {
-          const [, ...coordinates] = segment;
-          operators.push(formatCurve(...coordinates));
-          break;
-        }
-        case 'Q': {
-          const [, controlX, controlY, endX, endY] = segment;
-          operators.push(
-            formatCurve(
-              (startX + 2 * controlX) / 3,
-              (startY + 2 * controlY) / 3,
-              (endX + 2 * controlX) / 3,
-              (endY + 2 * controlY) / 3,
-              endX,
-              endY,
-            ),
-          );
-          break;
-        }
-        case 'Z':
-        case 'z':
-          operators.push('h');
-          break;
-        default:
-          throw new Error(`Unexpected path command "${segment[0]}"`);
-      }
-    });
-  return operators.join('\n');
-}
-
-function getCircleData({ x, y, radius }: CircleShape): string {
-  const arc = `a${radius} ${radius} 0 0 1`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 function formatStyle({
@@ -126,13 +52,20 @@ function getPaintOperator({ fill, stroke }: ShapeStyle): string {
   return stroke ? 'S' : 'n';
 }
 
-export function formatVectorShape(shape: PathShape | CircleShape): string {
+export function formatVectorShape(
+  shape: PathShape | CircleShape,
+  skia: SkiaApi,
+): string {
   const isPath = shape.kind === 'path';
+  const transform = isPath ? shape.transform : undefined;
+  const commands = isPath
+    ? parsePathData(shape.data, skia)
+    : listCircleCommands(shape);
   return [
     'q',
-    ...(isPath && shape.transform ? [formatTransform(shape.transform)] : []),
+    ...(transform ? [formatTransform(transform)] : []),
     ...formatStyle(shape),
-    formatPathData(isPath ? shape.data : getCircleData(shape)),
+    formatPath(commands, transform?.scale ?? 1),
     getPaintOperator(shape),
     'Q',
   ].join('\n');

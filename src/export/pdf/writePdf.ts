@@ -1,5 +1,7 @@
 import '../polyfills';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { listSceneElements } from '../../diagram/buildScene';
 import { getBoundsSize } from '../../diagram/geometry';
 import type { Bounds, Shape } from '../../diagram/scene';
@@ -45,7 +47,7 @@ export async function writePdf(
       operators.push(
         shape.kind === 'text'
           ? await textWriter.formatText(shape)
-          : formatVectorShape(shape),
+          : formatVectorShape(shape, graphics.skia),
       );
     }
   };
@@ -63,9 +65,9 @@ export async function writePdf(
   await addShapes(page.sidebarSections.flatMap(section => section.shapes));
   operators.push('Q');
 
+  // Deflating in JavaScript would take several times as long as the rest of the export.
   const { context } = document;
-  pdfPage.node.addContentStream(
-    context.register(context.flateStream(operators.join('\n'))),
-  );
-  return document.saveAsBase64();
+  const stream = context.stream(utf8fromString(operators.join('\n')));
+  pdfPage.node.addContentStream(context.register(stream));
+  return toBase64(await document.save({ useObjectStreams: false }));
 }

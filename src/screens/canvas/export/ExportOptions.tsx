@@ -89,6 +89,6 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 8 },
+  container: { gap: 8, overflow: 'hidden' },
   icon: { marginVertical: 2 },
 });

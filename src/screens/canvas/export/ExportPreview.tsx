@@ -89,7 +89,11 @@ function FilePreview({ file }: { file: PreparedFile }): ReactElement {
         >
           {file.fileName}
         </AppText>
-        <AppText variant="caption" color={colors.TEXT_MUTED}>
+        <AppText
+          variant="caption"
+          color={colors.TEXT_MUTED}
+          style={styles.details}
+        >
           {describeFile(file)}
         </AppText>
       </View>
@@ -144,6 +148,7 @@ const styles = StyleSheet.create({
   },
   caption: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
   fileName: { flexShrink: 1 },
+  details: { flexShrink: 0, maxWidth: '65%' },
   summary: {
     flex: 1,
     borderRadius: radii.FIELD,

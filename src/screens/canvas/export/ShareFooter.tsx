@@ -29,7 +29,7 @@ interface NoticeProps {
   fill: string;
 }
 
-const PIXEL_LIMIT_MESSAGE = `This ecomap is very large, so the PNG is reduced to ${
+const PIXEL_LIMIT_MESSAGE = `This ecomap covers a very large area, so the PNG is reduced to ${
   MAX_PNG_PIXEL_COUNT / 1_000_000
 } megapixels. Choose PDF or SVG to keep every detail.`;
 
@@ -113,7 +113,7 @@ export function ShareFooter({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 12, gap: 8 },
+  container: { paddingTop: 16, gap: 8 },
   notice: {
     padding: 10,
     borderRadius: radii.BUTTON,
@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
   // It sits in the top padding, so that showing it does not resize the sheet.
   track: {
     position: 'absolute',
-    top: 2,
+    top: 6,
     left: 0,
     right: 0,
     height: 4,

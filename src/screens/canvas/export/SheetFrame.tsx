@@ -93,6 +93,8 @@ export function SheetFrame({
         accessibilityLabel={null}
         animationConfigs={ANIMATION_CONFIG}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         // Only the header drags the sheet, which leaves the content free to scroll.
         enableContentPanningGesture={false}
         backdropComponent={Backdrop}
