@@ -55,9 +55,16 @@ export function EmptyLibrary({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 16, padding: 20, gap: 16, alignItems: 'center' },
+  card: {
+    marginBottom: 16,
+    paddingVertical: 20,
+    paddingHorizontal: 12,
+    gap: 16,
+    alignItems: 'center',
+  },
   wideCard: {
-    padding: 24,
+    paddingVertical: 24,
+    paddingHorizontal: 24,
     gap: 32,
     flexDirection: 'row',
     justifyContent: 'space-evenly',

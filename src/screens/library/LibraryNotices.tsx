@@ -5,19 +5,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessBanner } from '../../components/access/AccessBanner';
-import { PlanBadge } from '../../components/access/PlanBadge';
 import { AppText } from '../../components/common/AppText';
 import { Button, type ButtonProps } from '../../components/common/Button';
 import { routeNames } from '../../constants/navigation';
 import { colors, sizes } from '../../constants/theme';
-import { useAccess } from '../../contexts/AccessContext';
 import {
   useLibrary,
   useLibraryState,
   useSettings,
 } from '../../contexts/AppStateContext';
 import { cardStyles } from './cardStyles';
-import { useLibraryLayout } from './useLibraryLayout';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -41,15 +38,8 @@ export function LibraryNotices(): ReactElement {
   const library = useLibrary();
   const { status, entries, cloudStatus } = useLibraryState();
   const { storage } = useSettings();
-  const { tier } = useAccess();
-  const { isWide } = useLibraryLayout();
   return (
     <>
-      {!isWide && tier === 'trial' && (
-        <View style={styles.badge}>
-          <PlanBadge />
-        </View>
-      )}
       <AccessBanner style={styles.spacing} />
       {status !== 'loading' &&
         storage === 'cloud' &&
@@ -75,7 +65,6 @@ export function LibraryNotices(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { marginBottom: 8, alignItems: 'flex-start' },
   spacing: { marginBottom: 16 },
   notice: {
     paddingVertical: 8,

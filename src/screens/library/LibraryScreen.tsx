@@ -91,6 +91,7 @@ export function LibraryScreen({
       </LibraryToolbar>
       <MapGrid
         entries={matchingEntries}
+        query={query}
         header={<LibraryNotices />}
         emptyContent={
           <LibraryStatus onCreate={startBlankMap} onClearSearch={clearSearch} />

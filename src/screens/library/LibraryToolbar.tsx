@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlanBadge } from '../../components/access/PlanBadge';
 import { AppText } from '../../components/common/AppText';
 import { IconButton } from '../../components/common/IconButton';
 import { colors, radii } from '../../constants/theme';
@@ -30,7 +31,7 @@ export function LibraryToolbar({
   const { mapLimit } = useAccess();
   const { hideLibraryDetails } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { contentWidth, fontScale, isCompact, screenMargin } =
+  const { contentWidth, fontScale, isCompact, isWide, screenMargin } =
     useLibraryLayout();
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   const hasMaps = entries.length > 0;
@@ -72,6 +73,8 @@ export function LibraryToolbar({
               </AppText>
             </View>
           )}
+          {/* A narrow header has no room for the badge. */}
+          {!isWide && !hasMaps && <PlanBadge />}
         </View>
         {hasMaps && (
           <View style={[styles.tools, isSearchInline && styles.inlineTools]}>
@@ -125,6 +128,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
+    rowGap: 4,
   },
   inlineHeading: { flexGrow: 0 },
   count: {

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useLibrary, useSettings } from '../../../contexts/AppStateContext';
 import { formatCount } from '../../../domain/text';
 import type { LibraryEntry } from '../../../storage/MapLibrary';
 import { TaskContent } from './TaskContent';
 import { useDialogTask } from './useDialogTask';
 import type { EntryDialogProps } from './useLibraryDialog';
+
+/** The button appears where the menu's Delete was, so a double tap would confirm unread. */
+const CONFIRM_DELAY_MS = 500;
 
 function describeDeletion(entry: LibraryEntry, isTitleHidden: boolean): string {
   const subject = isTitleHidden ? 'It' : `“${entry.title}”`;
@@ -26,6 +29,12 @@ export function DeleteConfirmation({
   const library = useLibrary();
   const { hideLibraryDetails } = useSettings();
   const task = useDialogTask();
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   function deleteMap(): void {
     task.runTask(async () => {
@@ -43,7 +52,12 @@ export function DeleteConfirmation({
       }
       message={describeDeletion(entry, hideLibraryDetails)}
       task={task}
-      confirmAction={{ label: 'Delete', variant: 'danger', onPress: deleteMap }}
+      confirmAction={{
+        label: 'Delete',
+        variant: 'danger',
+        isDisabled: !canConfirm,
+        onPress: deleteMap,
+      }}
       onCancel={dialog.close}
     />
   );

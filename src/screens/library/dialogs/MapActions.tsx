@@ -27,11 +27,9 @@ function describeEntry(entry: LibraryEntry): string | undefined {
     case 'indexing':
       return undefined;
     case 'ready':
-      return `Updated ${formatLongDate(entry.updatedAt)}.${
-        entry.isConflictCopy
-          ? ' This ecomap was changed in two places, so both versions were kept. Compare them, then delete the one you no longer need.'
-          : ''
-      }`;
+      return entry.isConflictCopy
+        ? 'This ecomap was changed in two places, so both versions were kept. Look at each, then delete or rename one.'
+        : `Updated ${formatLongDate(entry.updatedAt)}`;
   }
 }
 

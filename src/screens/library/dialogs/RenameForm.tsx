@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { useLibrary, useSettings } from '../../../contexts/AppStateContext';
+import { useShowToast } from '../../../contexts/ToastContext';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { fieldSchemas } from '../../../domain/schema';
 import { TaskContent } from './TaskContent';
@@ -15,6 +16,7 @@ const resolver = joiResolver(Joi.object({ title: fieldSchemas.title.trim() }));
 export function RenameForm({ entry, dialog }: EntryDialogProps): ReactElement {
   const library = useLibrary();
   const { hideLibraryDetails } = useSettings();
+  const showToast = useShowToast();
   const task = useDialogTask();
   const { control, handleSubmit, formState } = useForm<{ title: string }>({
     resolver,
@@ -25,6 +27,7 @@ export function RenameForm({ entry, dialog }: EntryDialogProps): ReactElement {
   const submitForm = handleSubmit(({ title }) =>
     task.runTask(async () => {
       await library.renameMap(entry.key, title);
+      showToast('Ecomap renamed');
       dialog.close();
     }, "Couldn't rename the ecomap. Free up space and try again."),
   );

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
-import { colors, radii, sizes } from '../../../constants/theme';
+import { colors, radii } from '../../../constants/theme';
 import type { LibraryEntry } from '../../../storage/MapLibrary';
 import { cardStyles } from '../cardStyles';
 import { MapThumbnail } from './MapThumbnail';
@@ -17,6 +17,8 @@ interface MapCardProps {
   onOpen: (entry: LibraryEntry) => void;
   onShowActions: (entry: LibraryEntry) => void;
 }
+
+const MIN_LARGE_TITLE_WIDTH = 200;
 
 export const MapCard = memo(function MapCardContent({
   entry,
@@ -47,11 +49,16 @@ export const MapCard = memo(function MapCardContent({
           )}
         </View>
         <View style={styles.details}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <AppText
+            variant={width < MIN_LARGE_TITLE_WIDTH ? 'bodyStrong' : 'header'}
+            numberOfLines={2}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <AppText
             variant="caption"
+            style={styles.caption}
             color={
               entry.status === 'unreadable' ? colors.DANGER : colors.TEXT_MUTED
             }
@@ -95,11 +102,12 @@ const styles = StyleSheet.create({
   details: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: 2,
+    gap: 4,
     padding: 12,
-    paddingRight: sizes.TOUCH_TARGET,
   },
   // Keeps a right-to-left title above its caption.
   title: { textAlign: 'left' },
-  actions: { position: 'absolute', right: 2, bottom: 8 },
+  // Clears the actions button.
+  caption: { marginRight: 24 },
+  actions: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import { useSettings } from '../../../contexts/AppStateContext';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import type { LibraryEntry } from '../../../storage/MapLibrary';
 import { formatRelativeTime } from '../formatRelativeTime';
 import { useCurrentTime } from '../useCurrentTime';
@@ -14,6 +15,8 @@ import { MapCard } from './MapCard';
 
 interface MapGridProps {
   entries: LibraryEntry[];
+  /** The list returns to its top when query changes. */
+  query: string;
   header: ReactElement;
   /** Shown instead of the cards while entries is empty. */
   emptyContent: ReactElement;
@@ -33,6 +36,7 @@ const WINDOW_SIZE = 5;
 
 export function MapGrid({
   entries,
+  query,
   header,
   emptyContent,
   footer,
@@ -44,6 +48,12 @@ export function MapGrid({
   const { columnCount, cardWidth, gap, screenMargin, height } =
     useLibraryLayout();
   const currentTime = useCurrentTime();
+  const keyboardHeight = useKeyboardHeight();
+  const listRef = useRef<FlatList<LibraryEntry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function renderCard({
     item,
@@ -71,6 +81,7 @@ export function MapGrid({
     <FlatList
       // FlatList cannot change numColumns while it is mounted.
       key={columnCount}
+      ref={listRef}
       data={entries}
       renderItem={renderCard}
       numColumns={columnCount}
@@ -78,7 +89,6 @@ export function MapGrid({
       initialNumToRender={Math.ceil(height / cardWidth)}
       maxToRenderPerBatch={2}
       windowSize={WINDOW_SIZE}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
@@ -87,7 +97,7 @@ export function MapGrid({
         styles.content,
         {
           paddingHorizontal: screenMargin,
-          paddingBottom: bottomInset + screenMargin,
+          paddingBottom: Math.max(bottomInset, keyboardHeight) + screenMargin,
         },
       ]}
     />

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   section: { marginTop: 4, gap: 4 },
   heading: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  card: { height: '100%', padding: 12 },
+  card: { padding: 12 },
   preview: { alignItems: 'center', marginBottom: 8 },
 });
