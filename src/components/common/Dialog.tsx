@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, FLOATING_SHADOW, radii } from '../../constants/theme';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 
-export type DialogPlacement = 'center' | 'sheet' | { popoverLeft: number };
+type DialogPlacement = 'center' | 'sheet' | { popoverLeft: number };
 
 interface DialogProps {
   /** The name that screen readers announce. */

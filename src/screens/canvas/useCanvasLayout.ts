@@ -6,15 +6,15 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ViewInsets } from './surface/surfaceTypes';
 
 export const BAR_GAP = 8;
-/** Below this window height the rail does not fit under the title bar. */
-const MIN_RAIL_WINDOW_HEIGHT = 560;
+const SHORT_WINDOW_HEIGHT = 560;
 
 export interface CanvasLayout {
   width: number;
   height: number;
+  /** Tools are in a rail and editors are cards. Otherwise they are a bottom bar and sheets. */
   isWide: boolean;
-  /** The tools are in a rail on the left, not in a bottom bar. */
-  hasRail: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
   keyboardHeight: number;
   /** From each window edge to the floating bars. */
   margins: ViewInsets;
@@ -27,13 +27,15 @@ export interface CanvasLayout {
 }
 
 export function useCanvasLayout(): CanvasLayout {
-  const { width, height, isWide } = useWindowLayout();
+  const windowLayout = useWindowLayout();
+  const { width, height } = windowLayout;
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [topBarsHeight, setTopBarsHeight] = useState(0);
   const [toolbarSize, setToolbarSize] = useState({ width: 0, height: 0 });
-  const hasRail = isWide && height >= MIN_RAIL_WINDOW_HEIGHT;
-  const margin = hasRail ? 16 : 12;
+  const isWide = windowLayout.isWide || width > height;
+  const isShort = isWide && height < SHORT_WINDOW_HEIGHT;
+  const margin = isWide && !isShort ? 16 : 12;
   const margins = {
     top: Math.max(safeArea.top + 4, margin),
     right: Math.max(safeArea.right, margin),
@@ -45,14 +47,14 @@ export function useCanvasLayout(): CanvasLayout {
     width,
     height,
     isWide,
-    hasRail,
+    isShort,
     keyboardHeight,
     margins,
     barInsets: {
       top: margins.top + topBarsHeight + BAR_GAP,
       right: margins.right,
-      bottom: margins.bottom + (hasRail ? 0 : toolbarSize.height + BAR_GAP),
-      left: margins.left + (hasRail ? toolbarSize.width + BAR_GAP : 0),
+      bottom: margins.bottom + (isWide ? 0 : toolbarSize.height + BAR_GAP),
+      left: margins.left + (isWide ? toolbarSize.width + BAR_GAP : 0),
     },
     isMeasured: topBarsHeight > 0 && toolbarSize.height > 0,
     onTopBarsLayout: event => setTopBarsHeight(event.nativeEvent.layout.height),

@@ -31,7 +31,7 @@ export function BottomBars({
   onPenStyleChange,
 }: BottomBarsProps): ReactElement {
   const { tool, panel } = useCanvas();
-  const { margins, barInsets, hasRail, isWide } = layout;
+  const { margins, barInsets, isShort, isWide } = layout;
   const isDrawing = tool === 'pen' || tool === 'eraser';
   const isZoomShown = isWide
     ? !panel || camera.panelSide !== 'left'
@@ -41,11 +41,22 @@ export function BottomBars({
   return (
     <View aria-hidden={isCoveredBySheet} style={[styles.container, margins]}>
       <View
-        style={[styles.toolbarSlot, hasRail ? styles.railSlot : styles.barSlot]}
+        style={[
+          styles.toolbarSlot,
+          isWide && !isShort ? styles.middleSlot : styles.bottomSlot,
+        ]}
       >
         <Toolbar layout={layout} onArranged={camera.requestFit} />
       </View>
-      <View style={[styles.row, { bottom: barInsets.bottom - margins.bottom }]}>
+      <View
+        style={[
+          styles.row,
+          {
+            bottom: barInsets.bottom - margins.bottom,
+            left: isShort ? barInsets.left - margins.left : 0,
+          },
+        ]}
+      >
         {isZoomShown && (
           <FloatingBar style={styles.zoomBar}>
             {isWide ? (
@@ -65,7 +76,9 @@ export function BottomBars({
             )}
           </FloatingBar>
         )}
-        <View style={[styles.options, isWide && styles.wideOptions]}>
+        <View
+          style={[styles.options, isWide && !isShort && styles.wideOptions]}
+        >
           {isDrawing ? (
             <PenBar penStyle={penStyle} onChange={onPenStyleChange} />
           ) : (
@@ -79,12 +92,15 @@ export function BottomBars({
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', pointerEvents: 'box-none' },
-  toolbarSlot: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
-  railSlot: { justifyContent: 'center' },
+  toolbottomSlot: {
+    flex: 1,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
+  middleSlot: { justifyContent: 'center' },
   barSlot: { justifyContent: 'flex-end' },
   row: {
     position: 'absolute',
-    left: 0,
     right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',

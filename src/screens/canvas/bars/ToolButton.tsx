@@ -25,6 +25,8 @@ const APPEARANCES = {
 /** Five labels share a phone's width, so they grow less than other text. */
 const MAX_LABEL_SCALE = 1.15;
 
+export type ToolButtonSize = 'rail' | 'shortRail' | 'bar';
+
 interface ToolButtonProps {
   icon: LucideIcon;
   label: string;
@@ -33,7 +35,7 @@ interface ToolButtonProps {
   /** Set for a tool that stays on, and whose options then show. */
   isActive?: boolean;
   isDisabled?: boolean;
-  isInRail: boolean;
+  size: ToolButtonSize;
 }
 
 export function ToolButton({
@@ -43,7 +45,7 @@ export function ToolButton({
   isTinted,
   isActive,
   isDisabled,
-  isInRail,
+  size,
 }: ToolButtonProps): ReactElement {
   const restingAppearance = isTinted ? APPEARANCES.tinted : APPEARANCES.plain;
   const { color, fill, pressedFill } = isActive
@@ -57,7 +59,7 @@ export function ToolButton({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
-        isInRail ? styles.railButton : styles.barButton,
+        styles[size],
         { backgroundColor: pressed ? pressedFill : fill },
         isDisabled && styles.disabled,
       ]}
@@ -82,7 +84,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  railButton: { width: 68, height: 62 },
-  barButton: { flex: 1, height: 52 },
+  shortRail: { width: 68, height: 48 },
+  rail: { width: 68, height: 62 },
+  bar: { flex: 1, height: 52 },
   disabled: { opacity: 0.35 },
 });

@@ -14,11 +14,18 @@ import { EDIT_ERROR_MESSAGES } from '../editErrorMessages';
 import { AddSystemPopover } from '../panels/AddSystemPopover';
 import type { CanvasLayout } from '../useCanvasLayout';
 import { FloatingBar } from './FloatingBar';
-import { ToolButton } from './ToolButton';
+import { ToolButton, type ToolButtonSize } from './ToolButton';
 
 interface ToolbarProps {
   layout: CanvasLayout;
   onArranged: () => void;
+}
+
+function getButtonSize({ isWide, isShort }: CanvasLayout): ToolButtonSize {
+  if (!isWide) {
+    return 'bar';
+  }
+  return isShort ? 'shortRail' : 'rail';
 }
 
 export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
@@ -37,7 +44,8 @@ export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const isDrawing = tool === 'pen' || tool === 'eraser';
   const isReviewing = panel?.kind === 'reviews';
-  const editToolProps = { isInRail: layout.hasRail, isDisabled: isReadOnly };
+  const size = getButtonSize(layout);
+  const editToolProps = { size, isDisabled: isReadOnly };
 
   function startAdding(): void {
     if (map.nodes.length >= LIMITS.nodeCount) {
@@ -63,7 +71,7 @@ export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
         role="toolbar"
         aria-label="Tools"
         onLayout={layout.onToolbarLayout}
-        style={layout.hasRail ? styles.rail : styles.bar}
+        style={layout.isWide ? styles.rail : styles.bar}
       >
         <ToolButton
           {...editToolProps}
@@ -93,7 +101,7 @@ export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
           onPress={arrangeSystems}
         />
         <ToolButton
-          isInRail={layout.hasRail}
+          size={size}
           icon={History}
           label="Review"
           isActive={isReviewing}

@@ -85,7 +85,7 @@ export function choosePanelSide(input: CameraInput): PanelSide {
   const selectionBounds = getSelectionBounds(scene, panel);
   const rightCardInsets = getPanelInsets(layout, 'right', 0);
   const isCovered =
-    layout.hasRail &&
+    !layout.isShort &&
     selectionBounds !== undefined &&
     !isNewNodePanel(panel) &&
     !findWholeMapViewport(input, rightCardInsets) &&

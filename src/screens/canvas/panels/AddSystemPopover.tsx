@@ -24,17 +24,6 @@ interface AddSystemPopoverProps {
 
 const TITLE = 'Add a system';
 
-function getPlacement({
-  hasRail,
-  isWide,
-  barInsets,
-}: CanvasLayout): DialogPlacement {
-  if (hasRail) {
-    return { popoverLeft: barInsets.left };
-  }
-  return isWide ? 'center' : 'sheet';
-}
-
 /** The category picker. */
 export function AddSystemPopover({
   isOpen,
@@ -87,7 +76,9 @@ export function AddSystemPopover({
   return (
     <Dialog
       label={TITLE}
-      placement={getPlacement(layout)}
+      placement={
+        layout.isWide ? { popoverLeft: layout.barInsets.left } : 'sheet'
+      }
       isPersistent={isCustom}
       onClose={closePopover}
     >

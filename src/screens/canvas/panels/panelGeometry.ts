@@ -14,7 +14,7 @@ export function getPanelStyle(
   layout: CanvasLayout,
   side: PanelSide,
 ): ViewStyle {
-  const { height, keyboardHeight, barInsets, margins, hasRail } = layout;
+  const { height, keyboardHeight, barInsets, margins, isShort } = layout;
   if (side === 'bottom') {
     const freeHeight =
       height - keyboardHeight - barInsets.top - MIN_VISIBLE_HEIGHT;
@@ -31,8 +31,8 @@ export function getPanelStyle(
     };
   }
   const bottom = Math.max(margins.bottom, keyboardHeight + BAR_GAP);
-  // In a short window the card needs the height of the top bars too.
-  const top = hasRail ? barInsets.top : margins.top;
+  // Above the keyboard in a short window, the card needs the top bars' height too.
+  const top = isShort && keyboardHeight > 0 ? margins.top : barInsets.top;
   return {
     [side]: barInsets[side],
     bottom,
