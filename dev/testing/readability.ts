@@ -21,10 +21,12 @@ function listPairs<T>(items: T[]): [T, T][] {
   );
 }
 
-function getSide(start: Point, end: Point, point: Point): number {
-  return Math.sign(
+/** The tolerance keeps rounding from making two collinear segments cross. */
+function isOnRight(start: Point, end: Point, point: Point): boolean {
+  return (
     (end.x - start.x) * (point.y - start.y) -
-      (end.y - start.y) * (point.x - start.x),
+      (end.y - start.y) * (point.x - start.x) >
+    1e-6
   );
 }
 
@@ -32,8 +34,9 @@ function doPolylinesCross(a: Point[], b: Point[]): boolean {
   for (let i = 1; i < a.length; i++) {
     for (let j = 1; j < b.length; j++) {
       if (
-        getSide(a[i - 1], a[i], b[j - 1]) !== getSide(a[i - 1], a[i], b[j]) &&
-        getSide(b[j - 1], b[j], a[i - 1]) !== getSide(b[j - 1], b[j], a[i])
+        isOnRight(a[i - 1], a[i], b[j - 1]) !==
+          isOnRight(a[i - 1], a[i], b[j]) &&
+        isOnRight(b[j - 1], b[j], a[i - 1]) !== isOnRight(b[j - 1], b[j], a[i])
       ) {
         return true;
       }

@@ -51,6 +51,11 @@ export function offsetPoint(
   };
 }
 
+/** Returns 1 if the right of direction at point faces away from the origin, otherwise -1. */
+export function getOutwardSide(point: Point, direction: Point): number {
+  return direction.y * point.x > direction.x * point.y ? -1 : 1;
+}
+
 /** Returns angle reduced to the range [0, FULL_TURN). */
 export function normalizeAngle(angle: number): number {
   return ((angle % FULL_TURN) + FULL_TURN) % FULL_TURN;

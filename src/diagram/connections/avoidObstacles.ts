@@ -31,6 +31,10 @@ const MIN_CLEARANCE = 4.5;
 const BEND_LENGTH_RATIO = 3.2;
 /** In points of added length, for each point of penetration. */
 const PENETRATION_COST = 12;
+/** Ranks any clear line before any blocked one. */
+const BLOCKED_COST = 1e9;
+/** Of two segments' length; their chord is shorter where they turn by more than 60°. */
+const MIN_CHORD_RATIO = 0.866;
 const SEGMENT_LENGTH = 14;
 const MIN_SEGMENT_COUNT = 16;
 const MAX_SEGMENT_COUNT = 160;
@@ -47,7 +51,11 @@ function evaluateLine(line: Polyline, obstacles: Circle[]): Candidate {
       obstacle = obstacles[index];
     }
   }
-  return { line, obstacle, cost };
+  return { line, obstacle, cost: obstacle ? cost + BLOCKED_COST : cost };
+}
+
+export function isRouteClear(route: Polyline, obstacles: Circle[]): boolean {
+  return evaluateLine(route, obstacles).obstacle === null;
 }
 
 function findNearestInnerIndex(points: Point[], target: Point): number {
@@ -82,6 +90,16 @@ function getBendWeights(
   });
 }
 
+function hasSharpTurn({ points, distances }: Polyline): boolean {
+  for (let index = 2; index < points.length; index++) {
+    const chord = getDistance(points[index - 2], points[index]);
+    if (chord < MIN_CHORD_RATIO * (distances[index] - distances[index - 2])) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Returns line bent to each side of obstacle, at each of CLEARANCES. */
 function listBends(line: Polyline, obstacle: Circle): Polyline[] {
   const { points } = line;
@@ -114,7 +132,7 @@ function listBends(line: Polyline, obstacle: Circle): Polyline[] {
   };
   return CLEARANCES.flatMap(clearance =>
     [1, -1].map(side => bendLine(side, obstacle.radius + clearance)),
-  );
+  ).filter(bend => !hasSharpTurn(bend));
 }
 
 /** Removes the start of points that lies within END_GAP of node. */
@@ -144,7 +162,7 @@ export function avoidObstacles(
   obstacles: Circle[],
   maxStepCount: number,
 ): Polyline {
-  if (maxStepCount === 0 || !evaluateLine(route, obstacles).obstacle) {
+  if (maxStepCount === 0 || isRouteClear(route, obstacles)) {
     return route;
   }
   // Extending the route to the middles lets its ends slide around the circles.
@@ -160,15 +178,14 @@ export function avoidObstacles(
   );
   const queue = [best];
   for (let step = 0; step < maxStepCount && best.obstacle; step++) {
-    const { line, obstacle } = queue.shift() ?? best;
-    for (const bend of obstacle ? listBends(line, obstacle) : []) {
+    const next = queue.shift();
+    if (!next?.obstacle) {
+      break;
+    }
+    for (const bend of listBends(next.line, next.obstacle)) {
       const candidate = evaluateLine(bend, obstacles);
       queue.push(candidate);
-      const isBetter =
-        !candidate.obstacle === !best.obstacle
-          ? candidate.cost < best.cost
-          : !candidate.obstacle;
-      best = isBetter ? candidate : best;
+      best = candidate.cost < best.cost ? candidate : best;
     }
     queue.sort((a, b) => a.cost - b.cost);
   }

@@ -1,4 +1,5 @@
-import { offsetPoint, type Circle } from '../geometry';
+import { getOutwardSide, offsetPoint, type Circle } from '../geometry';
+import { CircleGrid } from './CircleGrid';
 import { BADGE_RADIUS, LINE_HALF_WIDTH, MAX_ARROW_LENGTH } from './lineShapes';
 import {
   CIRCLE_OVERLAP_COST,
@@ -67,20 +68,14 @@ function createBadge(line: Polyline, position: Position): Badge {
   const freeLength = isOnLine ? middle - END_MARGIN : middle / 2;
   const distance = middle + shiftFraction * freeLength;
   const point = getPointAt(line, distance);
-  const { direction } = point;
-  const isOriginOnRight = direction.y * point.x > direction.x * point.y;
-  const { x, y } = offsetPoint(
-    point,
-    direction,
-    0,
-    isOriginOnRight ? -offset : offset,
-  );
+  const side = getOutwardSide(point, point.direction);
+  const { x, y } = offsetPoint(point, point.direction, 0, side * offset);
   return { x, y, radius: OUTER_RADIUS, distance, isOnLine };
 }
 
 /** Returns a badge for each line: off nodes and other badges, and off other lines where possible. */
 export function placeBadges(lines: Polyline[], nodes: Circle[]): Badge[] {
-  const circles = [...nodes];
+  const grid = new CircleGrid(OUTER_RADIUS, nodes);
   const badges = new Array<Badge>(lines.length);
   const avoidedLines = lines.length <= MAX_AVOIDED_LINE_COUNT ? lines : [];
   // Short lines have the fewest positions, so they choose first.
@@ -93,10 +88,11 @@ export function placeBadges(lines: Polyline[], nodes: Circle[]): Badge[] {
       line.length < 2 * END_MARGIN ? SIDE_POSITIONS : ALL_POSITIONS,
       position => createBadge(line, position),
       badge =>
-        CIRCLE_OVERLAP_COST * Math.ceil(getCircleOverlap(badge, circles)) +
+        CIRCLE_OVERLAP_COST *
+          Math.ceil(getCircleOverlap(badge, grid.listNearCircles(badge))) +
         getLineOverlap(badge, otherLines),
     ).value;
-    circles.push(badges[index]);
+    grid.addCircle(badges[index]);
   }
   return badges;
 }

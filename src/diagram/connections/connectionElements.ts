@@ -29,10 +29,17 @@ interface Placement {
   measurer: TextMeasurer;
 }
 
-const elementCache = new WeakMap<
-  Connection,
-  { placement: Placement; element: ConnectionElement }
->();
+interface CacheEntry {
+  connection: Connection;
+  placement: Placement;
+  element: ConnectionElement;
+}
+
+/**
+ * Keyed by line, which finds an element again after undo, and by connection,
+ * which finds it when routing gives an equal line.
+ */
+const elementCache = new WeakMap<Polyline | Connection, CacheEntry>();
 
 const getLabels = memoizeByKey(
   (layout: ConnectionLayout, measurer: TextMeasurer, ...texts: string[]) =>
@@ -103,12 +110,18 @@ function getElement(
   connection: Connection,
   placement: Placement,
 ): ConnectionElement {
-  const entry = elementCache.get(connection);
-  const element =
-    entry && isSamePlacement(entry.placement, placement)
-      ? entry.element
-      : createElement(connection, placement);
-  elementCache.set(connection, { placement, element });
+  const keys = [placement.line, connection];
+  const cachedEntry = keys
+    .map(key => elementCache.get(key))
+    .find(
+      entry =>
+        entry?.connection === connection &&
+        isSamePlacement(entry.placement, placement),
+    );
+  const element = cachedEntry?.element ?? createElement(connection, placement);
+  keys.forEach(key =>
+    elementCache.set(key, { connection, placement, element }),
+  );
   return element;
 }
 

@@ -2,10 +2,12 @@ import { colors } from '../../constants/theme';
 import type { Point } from '../../domain/ecomap';
 import { clampNumber, offsetPoint } from '../geometry';
 import type { TextShape } from '../scene';
+import { splitParagraphs } from '../text/sanitizeText';
 import { getTextDirection } from '../text/textDirection';
 import type { TextMeasurer } from '../text/TextMeasurer';
 import { createTextShape, getBaseline } from '../text/textShapes';
 import { wrapText } from '../text/wrapText';
+import type { Polyline } from './polyline';
 
 /** A connection's label, wrapped at one font size. */
 export interface LabelBlock {
@@ -23,9 +25,11 @@ export interface Label extends Point {
 
 const FONT_WEIGHT = 400;
 const LINE_HEIGHT = 1.2;
+const END_MARGIN = 4;
 const MIN_WIDTH = 64;
+const MAX_WIDTH = 240;
 /** A wider label would part visibly from a curved line. */
-const MAX_WIDTH = 150;
+const MAX_CURVE_WIDTH = 150;
 /** In order of preference. */
 const FORMATS = [
   { fontSize: 13, maxLineCount: 2 },
@@ -33,19 +37,22 @@ const FORMATS = [
   { fontSize: 10, maxLineCount: Infinity },
 ];
 export const LABEL_FORMAT_COUNT = FORMATS.length;
+/** Half the diagonal of the largest block. */
+export const MAX_LABEL_RADIUS = 122;
 
-/** Returns text wrapped to lineLength in the format at formatIndex, or null if that takes too many lines. */
+/** Returns text wrapped to fit line in the format at formatIndex, or null if that takes too many lines. */
 export function createLabelBlock(
   text: string,
-  lineLength: number,
+  line: Polyline,
   formatIndex: number,
   measurer: TextMeasurer,
 ): LabelBlock | null {
   const { fontSize, maxLineCount } = FORMATS[formatIndex];
+  const maxWidth = line.points.length === 2 ? MAX_WIDTH : MAX_CURVE_WIDTH;
   const lines = wrapText(
-    text.replace(/\s*[\n\r\u2028\u2029]\s*/g, ' '),
+    splitParagraphs(text).join(' '),
     {
-      maxWidth: clampNumber(lineLength - 8, MIN_WIDTH, MAX_WIDTH),
+      maxWidth: clampNumber(line.length - 2 * END_MARGIN, MIN_WIDTH, maxWidth),
       fontSize,
       fontWeight: FONT_WEIGHT,
       isBalanced: true,
@@ -55,8 +62,8 @@ export function createLabelBlock(
   if (lines.length > maxLineCount) {
     return null;
   }
-  const widths = lines.map(line =>
-    measurer.measureWidth(line, fontSize, FONT_WEIGHT),
+  const widths = lines.map(lineText =>
+    measurer.measureWidth(lineText, fontSize, FONT_WEIGHT),
   );
   return {
     lines,

@@ -2,9 +2,11 @@ import type { Point } from '../../domain/ecomap';
 import { offsetPoint, type Circle } from '../geometry';
 import type { TextMeasurer } from '../text/TextMeasurer';
 import type { Badge } from './badgePlacement';
+import { CircleGrid } from './CircleGrid';
 import {
   createLabelBlock,
   LABEL_FORMAT_COUNT,
+  MAX_LABEL_RADIUS,
   type Label,
   type LabelBlock,
 } from './labelBlocks';
@@ -16,11 +18,11 @@ import {
   MAX_AVOIDED_LINE_COUNT,
   type Choice,
 } from './overlap';
-import { getPointAt, type Polyline } from './polyline';
+import { getPenetration, getPointAt, type Polyline } from './polyline';
 
 interface Obstacles {
   /** Nodes, badges and the labels placed so far. */
-  circles: Circle[];
+  grid: CircleGrid;
   lines: Polyline[];
 }
 
@@ -123,17 +125,26 @@ function createLabel(
 /** Stops summing once the cost exceeds maxCost. */
 function getLabelCost(
   label: Label,
-  { circles, lines }: Obstacles,
+  { grid, lines }: Obstacles,
   maxCost: number,
 ): number {
+  const circles = grid.listNearCircles(label);
   let cost = 0;
   for (let index = 0; index < circles.length && cost < maxCost; index++) {
     const overlap = getLabelOverlap(label, circles[index]);
     cost += overlap && CIRCLE_OVERLAP_COST * Math.ceil(overlap);
   }
+  if (cost >= maxCost) {
+    return cost;
+  }
+  const { x, y, block } = label;
+  const outerCircle = { x, y, radius: Math.max(block.width, block.height) / 2 };
+  const nearLines = lines.filter(
+    line => getPenetration(line, outerCircle, LINE_HALF_WIDTH) > 0,
+  );
   const labelCircles = listLabelCircles(label);
   for (let index = 0; index < labelCircles.length && cost < maxCost; index++) {
-    cost += getLineOverlap(labelCircles[index], lines);
+    cost += getLineOverlap(labelCircles[index], nearLines);
   }
   return cost;
 }
@@ -151,7 +162,7 @@ function placeLabel(
     if (best && best.cost <= formatPenalty) {
       break;
     }
-    const block = createLabelBlock(text, line.length, index, measurer);
+    const block = createLabelBlock(text, line, index, measurer);
     if (block) {
       const { value, cost } = findCheapest(
         POSITIONS,
@@ -177,14 +188,16 @@ export function placeLabels(
 ): (Label | null)[] {
   const { lines, badges, nodes } = layout;
   const obstacles: Obstacles = {
-    circles: [...nodes, ...badges],
+    grid: new CircleGrid(MAX_LABEL_RADIUS, [...nodes, ...badges]),
     lines: lines.length <= MAX_AVOIDED_LINE_COUNT ? lines : [],
   };
   return texts.map((text, index) => {
     const label = text
       ? placeLabel(text, lines[index], badges[index], obstacles, measurer)
       : null;
-    obstacles.circles.push(...(label ? listLabelCircles(label) : []));
+    for (const circle of label ? listLabelCircles(label) : []) {
+      obstacles.grid.addCircle(circle);
+    }
     return label;
   });
 }

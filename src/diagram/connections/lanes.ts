@@ -19,7 +19,7 @@ export interface Arc {
 }
 
 /** Absorbs the rounding of node coordinates. */
-const ANGLE_TOLERANCE = 0.002;
+export const ANGLE_TOLERANCE = 0.002;
 
 export function createArc(link: Link): Arc {
   const fromAngle = getPolarAngle(link.from);
@@ -49,9 +49,9 @@ function getLastLane({ lane, link }: Arc): number {
   return link.hasLabel ? lane + 1 : lane;
 }
 
-function findLane(arc: Arc, shorterArcs: Arc[], minLane: number): number {
+function findLane(arc: Arc, shorterArcs: Arc[]): number {
   const isOccupied: boolean[] = [];
-  let lane = minLane;
+  let lane = 0;
   for (let index = 0; index < shorterArcs.length; index++) {
     const other = shorterArcs[index];
     const offset = normalizeAngle(
@@ -74,15 +74,13 @@ function findLane(arc: Arc, shorterArcs: Arc[], minLane: number): number {
 }
 
 /**
- * Returns arcs, each in the lowest lane that is outside every arc that it
- * encloses and is shared with no arc that it overlaps. Lane 0 is too low to
- * pass a node, so it is kept for arcs that span at most neighborSpan.
+ * Returns arcs sorted by span, each in the lowest lane that is outside every arc
+ * that it encloses and is shared with no arc that it overlaps.
  */
-export function assignLanes(arcs: Arc[], neighborSpan: number): Arc[] {
+export function assignLanes(arcs: Arc[]): Arc[] {
   const assignedArcs: Arc[] = [];
   for (const arc of [...arcs].sort((a, b) => a.span - b.span)) {
-    const minLane = arc.span <= neighborSpan ? 0 : 1;
-    assignedArcs.push({ ...arc, lane: findLane(arc, assignedArcs, minLane) });
+    assignedArcs.push({ ...arc, lane: findLane(arc, assignedArcs) });
   }
   return assignedArcs;
 }

@@ -29,7 +29,7 @@ const DASH: [number, number] = [7, 6];
 const ZIGZAG_AMPLITUDE = 5;
 const ZIGZAG_STEP = 7;
 const CROSS_BAR_LENGTH = 14;
-const CROSS_BAR_SPACING = 14;
+const CROSS_BAR_SPACING = 16;
 /** Caps the path size of a line to a node that is very far away. */
 const MAX_PATTERN_COUNT = 600;
 
@@ -69,7 +69,11 @@ function formatZigzag(line: Polyline, [start, end]: Range): string {
 }
 
 function formatCrossBars(line: Polyline, [start, end]: Range): string {
-  const barCount = countRepeats(end - start - 6, CROSS_BAR_SPACING, 1);
+  const barCount = countRepeats(
+    end - start - CROSS_BAR_SPACING / 4,
+    CROSS_BAR_SPACING,
+    1,
+  );
   const spacing = (end - start) / (barCount + 1);
   let data = '';
   for (let index = 1; index <= barCount; index++) {

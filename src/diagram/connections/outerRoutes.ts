@@ -1,99 +1,98 @@
 import type { Point } from '../../domain/ecomap';
 import {
   clampNumber,
-  FULL_TURN,
+  getDirection,
   getDistance,
   getPolarAngle,
   getPolarPoint,
+  getSegmentDistance,
   offsetPoint,
   ORIGIN,
   type Circle,
 } from '../geometry';
+import { createLaneProfile } from './laneProfile';
 import { assignLanes, createArc, type Arc } from './lanes';
 import { END_GAP, type Link } from './link';
 import { sampleCubic } from './polyline';
+import { assignPorts, type PortAngles } from './ports';
+import type { Ring } from './ring';
 
-/** The circle that most systems lie on, whether laid out or positioned by hand. */
-export interface Ring {
-  radius: number;
-  nodeRadius: number;
-  /** The mean distance along the ring from one system to the next. */
-  spacing: number;
+/** The curve between an endpoint and its lane. */
+interface Ramp {
+  node: Circle;
+  /** Radians from straight outward, toward the lane, at which it leaves node. */
+  portAngle: number;
+  /** Radians around the ring from node to where it joins the lane. */
+  span: number;
 }
 
-/** From the outer edge of the systems to lane 0. */
-const LANE_OFFSET = 12;
-const LANE_WIDTH = 22;
+const LANE_WIDTH = 24;
 /** Lanes narrow to stay within this, so that they never dwarf the ring. */
-const MAX_LANES_WIDTH = 330;
-const MAX_RAMP_LENGTH = 240;
-const RAMP_SEGMENT_COUNT = 12;
+const MAX_LANES_WIDTH = 300;
+const MAX_INNER_RAMP_LENGTH = 240;
+/** Shorter, so that a ramp crosses the inner lanes at a legible angle. */
+const MAX_OUTER_RAMP_LENGTH = 150;
+/** Less than 1, so that the ports of a node far from the ring stay apart. */
+const MAX_TURN_FRACTION = 0.6;
+const RAMP_SEGMENT_COUNT = 24;
 /** Radians between the points of a lane. */
 const LANE_STEP = 0.05;
-/** The distance along a node's outline between two lines, which fits two arrowheads. */
-const PORT_SPACING = 20;
+/** Radians over which the direction of a lane is measured. */
+const TANGENT_STEP = 0.001;
 
-/** systems must not be empty. */
-export function estimateRing(systems: Circle[]): Ring {
-  const radii = systems
-    .map(system => getDistance(ORIGIN, system))
-    .sort((a, b) => a - b);
-  const radius = radii[Math.floor(radii.length / 2)];
-  const nodeRadius = systems[0].radius;
-  const ringNodeCount = radii.filter(
-    other => Math.abs(other - radius) < 2 * nodeRadius,
-  ).length;
-  return { radius, nodeRadius, spacing: (FULL_TURN * radius) / ringNodeCount };
+/** Whether both endpoints face the outside of ring, and the ring lies between them. */
+export function canRouteOutside(link: Link, ring: Ring): boolean {
+  const { from, to } = link;
+  const minRadius = Math.min(
+    getDistance(ORIGIN, from),
+    getDistance(ORIGIN, to),
+  );
+  return (
+    minRadius > ring.radius - 1.5 * ring.nodeRadius &&
+    getSegmentDistance(ORIGIN, from, to) < ring.radius + ring.nodeRadius / 2 &&
+    createArc(link).span * ring.radius > 2 * ring.nodeRadius
+  );
 }
 
-/** Whether both endpoints face the outside of ring, and are side by side rather than in line. */
-export function canRouteOutside(link: Link, ring: Ring): boolean {
-  const fromRadius = getDistance(ORIGIN, link.from);
-  const toRadius = getDistance(ORIGIN, link.to);
-  const arcLength = createArc(link).span * ring.radius;
-  return (
-    Math.min(fromRadius, toRadius) > ring.radius - 1.5 * ring.nodeRadius &&
-    arcLength > Math.max(Math.abs(fromRadius - toRadius), 2 * ring.nodeRadius)
+/** Turns ramp toward the tangent to the lane as its node stands out from the ring. */
+function adaptRamp(ramp: Ramp, laneRadius: number, ring: Ring): Ramp {
+  const { node, portAngle, span } = ramp;
+  const radius = getDistance(ORIGIN, node);
+  const tangentSpan = Math.acos(Math.min(laneRadius / radius, 1));
+  const turnFraction = clampNumber(
+    (radius - ring.radius) / (laneRadius - ring.radius),
+    0,
+    MAX_TURN_FRACTION,
   );
+  return {
+    node,
+    portAngle:
+      portAngle + turnFraction * (Math.PI / 2 - portAngle) + tangentSpan,
+    span: span + tangentSpan,
+  };
 }
 
 /**
- * Returns the angle, clockwise from straight outward, at which arc leaves
- * node. Lower lanes leave nearer to the ring, so arcs that share node nest.
+ * Returns the curve from node to lanePoint, where it heads for nextLanePoint.
+ * portAngle is clockwise from straight outward.
  */
-function getPortAngle(
-  arc: Arc,
-  node: Circle,
-  nodeArcs: Arc[],
-  ring: Ring,
-): number {
-  // Close neighbours leave only a narrow sector free.
-  const gap = ring.spacing - 2 * node.radius;
-  const maxAngle = clampNumber(0.55 + gap / 200, 0.55, 1.1);
-  const step = Math.min(
-    PORT_SPACING / (node.radius + END_GAP),
-    (2 * maxAngle) / Math.max(nodeArcs.length - 1, 1),
-  );
-  const isStart = arc.start === node;
-  const lowerArcCount = nodeArcs.filter(
-    other => (other.start === node) === isStart && other.lane < arc.lane,
-  ).length;
-  return (maxAngle - lowerArcCount * step) * (isStart ? 1 : -1);
-}
-
-/** Returns the curve from node to lanePoint, which it meets in the direction laneDirection. */
-function createRamp(
+function sampleRamp(
   node: Circle,
   portAngle: number,
   lanePoint: Point,
-  laneDirection: Point,
+  nextLanePoint: Point,
 ): Point[] {
   const direction = getPolarPoint(getPolarAngle(node) + portAngle, 1);
   const port = offsetPoint(node, direction, node.radius + END_GAP);
-  const handleLength = 0.4 * getDistance(port, lanePoint);
+  const laneDirection = getDirection(lanePoint, nextLanePoint);
+  const turn =
+    2 * Math.asin(Math.min(getDistance(direction, laneDirection) / 2, 1));
+  // This handle length makes a cubic approximate a circular arc through turn.
+  const handleLength =
+    getDistance(port, lanePoint) / (3 * Math.cos(turn / 4) ** 2);
   const rise = getDistance(ORIGIN, lanePoint) - getDistance(ORIGIN, port);
   // A longer first handle would carry the curve beyond its lane.
-  const maxHandleLength = (0.8 * Math.abs(rise)) / Math.cos(portAngle);
+  const maxHandleLength = Math.abs((0.8 * rise) / Math.cos(portAngle));
   return sampleCubic(
     [
       port,
@@ -108,74 +107,67 @@ function createRamp(
 function createArcRoute(
   arc: Arc,
   laneHeight: number,
-  [startPortAngle, endPortAngle]: number[],
+  portAngles: PortAngles,
   ring: Ring,
 ): Point[] {
-  const { start, end, startAngle, span } = arc;
-  const startRadius = Math.max(getDistance(ORIGIN, start), ring.radius);
-  const endRadius = Math.max(getDistance(ORIGIN, end), ring.radius);
-  const slope = (endRadius - startRadius) / span;
-  const getLaneRadius = (offset: number): number =>
-    startRadius + slope * offset + ring.nodeRadius + LANE_OFFSET + laneHeight;
+  const getLaneRadius = createLaneProfile(arc, laneHeight, ring);
   const getLanePoint = (offset: number): Point =>
-    getPolarPoint(startAngle + offset, getLaneRadius(offset));
-  const getLaneDirection = (offset: number, sign: number): Point => {
-    const tilt = Math.atan2(slope, getLaneRadius(offset));
-    return getPolarPoint(startAngle + offset + Math.PI / 2 - tilt, sign);
-  };
-
+    getPolarPoint(arc.startAngle + offset, getLaneRadius(offset));
   // A ramp reaches its lane by the next system, and lengthens with its height.
-  const rampLength = Math.min(ring.spacing, MAX_RAMP_LENGTH) + laneHeight / 2;
-  const rampSpan = Math.min(rampLength / ring.radius, span / 2);
-  const laneSpan = span - 2 * rampSpan;
-  const stepCount = Math.ceil(laneSpan / LANE_STEP);
-  const points = createRamp(
-    start,
-    startPortAngle,
-    getLanePoint(rampSpan),
-    getLaneDirection(rampSpan, 1),
+  const maxRampLength =
+    arc.lane === 0 ? MAX_INNER_RAMP_LENGTH : MAX_OUTER_RAMP_LENGTH;
+  const span =
+    (Math.min(ring.spacing, maxRampLength) + 0.7 * laneHeight) / ring.radius;
+  const start = adaptRamp(
+    { node: arc.start, portAngle: portAngles.start, span },
+    getLaneRadius(span),
+    ring,
   );
+  const end = adaptRamp(
+    { node: arc.end, portAngle: portAngles.end, span },
+    getLaneRadius(arc.span - span),
+    ring,
+  );
+  const scale = Math.min(arc.span / (start.span + end.span), 1);
+  const laneStart = start.span * scale;
+  const laneEnd = arc.span - end.span * scale;
+
+  const points = sampleRamp(
+    arc.start,
+    start.portAngle,
+    getLanePoint(laneStart),
+    getLanePoint(laneStart + TANGENT_STEP),
+  );
+  const stepCount = Math.round((laneEnd - laneStart) / LANE_STEP);
   for (let index = 1; index <= stepCount; index++) {
-    points.push(getLanePoint(rampSpan + (laneSpan * index) / stepCount));
+    points.push(
+      getLanePoint(laneStart + ((laneEnd - laneStart) * index) / stepCount),
+    );
   }
-  const endRamp = createRamp(
-    end,
-    endPortAngle,
-    getLanePoint(span - rampSpan),
-    getLaneDirection(span - rampSpan, -1),
+  const endPoints = sampleRamp(
+    arc.end,
+    -end.portAngle,
+    getLanePoint(laneEnd),
+    getLanePoint(laneEnd - TANGENT_STEP),
   );
-  points.push(...endRamp.reverse().slice(1));
-  return start === arc.link.from ? points : points.reverse();
+  points.push(...endPoints.reverse().slice(1));
+  return arc.start === arc.link.from ? points : points.reverse();
 }
 
-/** Routes links around the outside of ring. Two routes cross only if their endpoints alternate. */
+/** Routes links around the outside of ring, nested so that two cross where their endpoints alternate. */
 export function createOuterRoutes(
   links: Link[],
   ring: Ring,
 ): Map<Link, Point[]> {
-  const arcs = assignLanes(
-    links.map(createArc),
-    (1.2 * ring.spacing) / ring.radius,
-  );
+  const arcs = assignLanes(links.map(createArc));
   const maxLane = Math.max(1, ...arcs.map(({ lane }) => lane));
   const laneWidth = Math.min(LANE_WIDTH, MAX_LANES_WIDTH / maxLane);
-  const arcsByNode = new Map<Circle, Arc[]>();
-  const getNodeArcs = (node: Circle): Arc[] => {
-    const nodeArcs =
-      arcsByNode.get(node) ??
-      arcs.filter(({ start, end }) => start === node || end === node);
-    arcsByNode.set(node, nodeArcs);
-    return nodeArcs;
-  };
-  return new Map(
-    arcs.map(arc => {
-      const portAngles = [arc.start, arc.end].map(node =>
-        getPortAngle(arc, node, getNodeArcs(node), ring),
-      );
-      // Lane 1 keeps its height, which it needs to pass the systems.
-      const laneHeight =
-        arc.lane === 0 ? 0 : LANE_WIDTH + (arc.lane - 1) * laneWidth;
-      return [arc.link, createArcRoute(arc, laneHeight, portAngles, ring)];
-    }),
-  );
+  const routes = new Map<Link, Point[]>();
+  assignPorts(arcs, ring).forEach((portAngles, arc) => {
+    routes.set(
+      arc.link,
+      createArcRoute(arc, arc.lane * laneWidth, portAngles, ring),
+    );
+  });
+  return routes;
 }

@@ -4,8 +4,10 @@ import { getPenetration, type Polyline } from './polyline';
 
 /** Covering a node, a badge or a label is this much worse than covering a line. */
 export const CIRCLE_OVERLAP_COST = 100;
+/** The cost under a pile of circles, from which no nearby position escapes. */
+const MAX_SEARCH_COST = 300 * CIRCLE_OVERLAP_COST;
 /** With more lines than this, badges and labels find no gap between them, and do not search for one. */
-export const MAX_AVOIDED_LINE_COUNT = 120;
+export const MAX_AVOIDED_LINE_COUNT = 100;
 
 /** Returns the summed depth by which circle overlaps others. */
 export function getCircleOverlap(circle: Circle, others: Circle[]): number {
@@ -54,7 +56,7 @@ export function findCheapest<Position extends { penalty: number }, Value>(
   };
   for (let index = 1; index < positions.length; index++) {
     const { penalty } = positions[index];
-    if (penalty >= best.cost) {
+    if (penalty >= best.cost || best.cost > MAX_SEARCH_COST) {
       break;
     }
     const value = createValue(positions[index]);

@@ -1,15 +1,11 @@
 import type { Point } from '../../domain/ecomap';
-import { getSegmentDistance, type Circle } from '../geometry';
-import { avoidObstacles } from './avoidObstacles';
+import { getDistance, getSegmentDistance, type Circle } from '../geometry';
+import { avoidObstacles, isRouteClear } from './avoidObstacles';
 import { createDirectRoute } from './directRoute';
 import { getEndpointGap, MIN_STRAIGHT_GAP, type Link } from './link';
-import {
-  canRouteOutside,
-  createOuterRoutes,
-  estimateRing,
-  type Ring,
-} from './outerRoutes';
+import { canRouteOutside, createOuterRoutes } from './outerRoutes';
 import { createPolyline, type Polyline } from './polyline';
+import { estimateRing, type Ring } from './ring';
 
 /** A chord that passes nearer to a node than this goes outside the ring instead. */
 const CHORD_CLEARANCE = 24;
@@ -32,8 +28,13 @@ function doChordsCross(a: Link, b: Link): boolean {
   );
 }
 
+/** Leaves out the endpoints, and any circle whose middle is inside one: no bend avoids it. */
 function listObstacles({ from, to }: Link, circles: Circle[]): Circle[] {
-  return circles.filter(circle => circle !== from && circle !== to);
+  return circles.filter(
+    circle =>
+      getDistance(circle, from) > from.radius &&
+      getDistance(circle, to) > to.radius,
+  );
 }
 
 function isChordClear(link: Link, chords: Link[], circles: Circle[]): boolean {
@@ -69,6 +70,34 @@ function selectOuterLinks(
   return outerLinks;
 }
 
+/**
+ * Bends the link's route around obstacles. An outer route that has to bend
+ * gives way to a direct one that is far shorter, or is the only clear one.
+ */
+function completeRoute(
+  link: Link,
+  outerPoints: Point[] | undefined,
+  obstacles: Circle[],
+  maxStepCount: number,
+): Polyline {
+  const bendRoute = (route: Polyline): Polyline =>
+    avoidObstacles(route, link, obstacles, maxStepCount);
+  if (!outerPoints) {
+    return bendRoute(createDirectRoute(link, obstacles));
+  }
+  const outerRoute = createPolyline(outerPoints);
+  const bentRoute = bendRoute(outerRoute);
+  if (bentRoute === outerRoute) {
+    return outerRoute;
+  }
+  const directRoute = bendRoute(createDirectRoute(link, obstacles));
+  const isDirectBetter =
+    isRouteClear(directRoute, obstacles) &&
+    (directRoute.length < bentRoute.length / 2 ||
+      !isRouteClear(bentRoute, obstacles));
+  return isDirectBetter ? directRoute : bentRoute;
+}
+
 /** Returns the centre line of each link. circles is the centre, then at least one system. */
 export function routeLinks(links: Link[], circles: Circle[]): Polyline[] {
   const ring = estimateRing(circles.slice(1));
@@ -81,9 +110,9 @@ export function routeLinks(links: Link[], circles: Circle[]): Polyline[] {
     Math.floor(TOTAL_SEARCH_STEP_COUNT / links.length),
   );
   return links.map(link =>
-    avoidObstacles(
-      createPolyline(outerRoutes.get(link) ?? createDirectRoute(link)),
+    completeRoute(
       link,
+      outerRoutes.get(link),
       listObstacles(link, circles),
       maxStepCount,
     ),
