@@ -46,6 +46,9 @@ function describeProblem({
   if (path.length === 0) {
     return 'It does not contain an ecomap.';
   }
+  if (type === 'array.max' && context?.limit === 0) {
+    return 'Its centre is one person, but it lists family members.';
+  }
   const location = describePath(path);
   switch (type) {
     case 'array.max':

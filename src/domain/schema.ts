@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import moment from 'moment';
 import { findExceededCapacity } from './capacity';
 import { isCalendarDate } from './dates';
 import {
@@ -64,7 +65,14 @@ const coordinateSchema = Joi.number()
 const colorSchema = Joi.string()
   .pattern(/^#([0-9a-f]{3}){1,2}$/i, 'colour')
   .required();
-const timestampSchema = Joi.string().isoDate().required();
+// Joi's isoDate() accepts 30 February, which moment then formats as "Invalid date".
+const timestampSchema = Joi.string()
+  .custom((text: string, helpers) =>
+    moment(text, moment.ISO_8601, true).isValid()
+      ? text
+      : helpers.error('string.isoDate'),
+  )
+  .required();
 
 function isCoordinate(value: unknown): boolean {
   return typeof value === 'number' && Math.abs(value) <= LIMITS.coordinate;

@@ -8,9 +8,13 @@ import type { StorageContext } from './StorageContext';
 import { TaskQueue } from './TaskQueue';
 import { transferMaps } from './transferMaps';
 
-/** The first screen of cards is published one by one, and the rest in batches. */
-const FIRST_CARD_COUNT = 12;
-const BATCH_SIZE = 25;
+const FIRST_SCREEN_CARD_COUNT = 12;
+
+/** Each publication sorts and renders the list, so only the first screen of cards gets small batches. */
+function isEndOfBatch(indexedCount: number): boolean {
+  const batchSize = indexedCount <= FIRST_SCREEN_CARD_COUNT ? 4 : 25;
+  return indexedCount % batchSize === 0;
+}
 
 /** Keeps the catalog in step with the files: recovers, lists, indexes and moves them. */
 export class LibraryScanner {
@@ -141,8 +145,7 @@ export class LibraryScanner {
           await indexRecord(context, record);
         }
       });
-      const remainingCount = records.length - index - 1;
-      if (index < FIRST_CARD_COUNT || remainingCount % BATCH_SIZE === 0) {
+      if (isEndOfBatch(index + 1) || index + 1 === records.length) {
         catalog.publishState();
       }
     }

@@ -1,5 +1,6 @@
 import { getCalendarDate } from '../domain/dates';
 import type { Ecomap } from '../domain/ecomap';
+import { getBaseName } from '../domain/fileName';
 import { MapFileError } from '../domain/MapFileError';
 import type { FileSystem } from '../services/FileSystem';
 import { writeArchive } from './archive';
@@ -9,7 +10,7 @@ import {
   withTemporaryDirectory,
 } from './fileOperations';
 import { adaptFileName } from './files/mapFileNames';
-import { DOWNLOADING_MESSAGE, readMap } from './readMap';
+import { readMap } from './readMap';
 import type { StorageContext } from './StorageContext';
 
 export interface ShareOptions {
@@ -37,12 +38,18 @@ export class ShareCopies {
   /** Rejects rather than omit a map that cannot be copied. */
   async createBackupArchive(): Promise<string> {
     const { archiver, catalog, clock, fileSystem } = this.context;
+    const { entries } = catalog.state.getValue();
+    if (entries.length < catalog.listRecords().length) {
+      throw new MapFileError(
+        "Some ecomaps are on your cloud drive, which can't be reached.",
+      );
+    }
     const path = await this.createSharePath(
       `Kithmap ecomaps ${getCalendarDate(clock.getTime())}.zip`,
     );
     await withTemporaryDirectory(fileSystem, async directory => {
       const names: string[] = [];
-      for (const { key, fileName } of catalog.state.getValue().entries) {
+      for (const { key, fileName } of entries) {
         const name = adaptFileName(fileName, names);
         names.push(name);
         await this.writeCopy(key, `${directory}/${name}`, {
@@ -68,7 +75,11 @@ export class ShareCopies {
     const { context } = this;
     const { file } = context.catalog.getRecord(key);
     if (!file.isDownloaded) {
-      throw new MapFileError(DOWNLOADING_MESSAGE);
+      throw new MapFileError(
+        `“${getBaseName(
+          file.name,
+        )}” is still downloading. Try again in a moment.`,
+      );
     }
     const sourceMap =
       this.openMaps.findAutosaver(key)?.getMap() ??

@@ -5,15 +5,13 @@ import { summarizeMap, type MapRecord } from './catalog/MapRecord';
 import type { FileVersion, StoredFile } from './files/MapFiles';
 import type { StorageContext } from './StorageContext';
 
-export const DOWNLOADING_MESSAGE =
-  'It is still downloading. Try again in a moment.';
 const READ_FAILED_MESSAGE =
   'It could not be read just now. Check that this device has free space.';
 
 /** Refuses a file before it is copied. */
 export function assertReadable(file: StoredFile): void {
   if (!file.isDownloaded) {
-    throw new MapFileError(DOWNLOADING_MESSAGE);
+    throw new MapFileError('It is still downloading. Try again in a moment.');
   }
   assertArchiveSize(file.byteCount);
 }

@@ -91,6 +91,16 @@ describe('import refuses, and creates nothing for,', () => {
       'not on the ecomap',
     ],
     [
+      'a day that does not exist',
+      () => zipChangedMap({ updatedAt: '2027-02-30T10:00:00Z' }),
+      '“updatedAt” is not valid',
+    ],
+    [
+      'a person with members',
+      () => zipChangedMap({ centerType: 'person' }),
+      'is one person',
+    ],
+    [
       'a self-loop',
       () => zipChangedMap({ connections: [{ ...connection, toId: 'center' }] }),
       'to itself',

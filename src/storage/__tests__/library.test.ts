@@ -137,6 +137,9 @@ describe('the index', () => {
     await device.library.refresh();
     expect(readyTitleLists.find(titles => titles.length > 0)).toEqual([
       'Map 499',
+      'Map 498',
+      'Map 497',
+      'Map 496',
     ]);
     expect(readyTitleLists.pop()).toHaveLength(500);
   });

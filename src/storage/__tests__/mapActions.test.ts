@@ -138,6 +138,15 @@ describe('sharing', () => {
     expect(Object.keys(files).sort()).toEqual(['A.ecomap', 'Old.ecomap']);
   });
 
+  test('all maps is refused while the drive that holds one is unavailable', async () => {
+    const { device } = await openFamilyMap('cloud');
+    device.cloudDrive.setStatus('unavailable');
+    await device.library.refresh();
+    await expect(device.library.createBackupArchive()).rejects.toThrow(
+      'cloud drive',
+    );
+  });
+
   test('all maps is refused while one is downloading', async () => {
     const { device, session } = await openFamilyMap('cloud');
     await session.close();

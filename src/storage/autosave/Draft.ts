@@ -116,6 +116,8 @@ export async function recoverDraft(
   const attempt = records
     .slice(lastSave.index)
     .filter(record => record.kind === 'attempt')
+    // An attempt can be ahead of the log if the appends of its edits failed.
+    .filter(({ editCount }) => editCount <= snapshots[0].editCount)
     .pop();
   const { version } = lastSave;
   return {
