@@ -23,7 +23,7 @@ import { createCanvasGesture } from './gestures/createCanvasGesture';
 import { createReportHandler } from './gestures/createReportHandler';
 import { dispatchGestureEvent } from './gestures/dispatchGestureEvent';
 import type { CanvasSurfaceProps } from './surfaceTypes';
-import { createSettings, createSurfaceValues } from './surfaceValues';
+import { createSettings, useSurfaceValues } from './surfaceValues';
 import { useViewport } from './useViewport';
 
 /** Draws the scene and turns pointer input into edits. Nothing here renders while a pointer moves. */
@@ -42,9 +42,7 @@ export function CanvasSurface(props: CanvasSurfaceProps): ReactElement {
   });
   const getProps = useCallback(() => propsRef.current, []);
 
-  const [values] = useState(() =>
-    createSurfaceValues(createSettings(props), initialViewport),
-  );
+  const values = useSurfaceValues(createSettings(props), initialViewport);
   const [publisher] = useState(() => new LayerPublisher(values, graphics));
   const { settledViewport, settleViewport } = useViewport(
     ref,

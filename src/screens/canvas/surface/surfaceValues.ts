@@ -1,5 +1,6 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { makeMutable, type SharedValue } from 'react-native-reanimated';
+import { useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { getInkWidth } from '../../../diagram/annotations/inkPath';
 import type { PressTarget } from '../../../diagram/hitTesting/pressTargets';
 import type { Point, Viewport } from '../../../domain/ecomap';
@@ -73,22 +74,28 @@ export function createSettings({
   };
 }
 
-export function createSurfaceValues(
+function createEmptyLayers(): SceneLayers {
+  return {
+    stillPicture: recordPicture(() => {}),
+    motion: null,
+    finishedGestureId: 0,
+  };
+}
+
+/** Returns the same object on every render. The arguments are initial values. */
+export function useSurfaceValues(
   settings: SurfaceSettings,
   { x, y, zoom }: Viewport,
 ): SurfaceValues {
-  return {
-    settings: makeMutable(settings),
-    targets: makeMutable<PressTarget[]>([]),
-    layers: makeMutable<SceneLayers>({
-      stillPicture: recordPicture(() => {}),
-      motion: null,
-      finishedGestureId: 0,
-    }),
-    layoutProgress: makeMutable(1),
-    viewport: makeMutable({ x, y, zoom }),
-    gesture: makeMutable(INITIAL_GESTURE_STATE),
-    previews: makeMutable<Preview[]>([]),
-    stylusPressure: makeMutable<number | null>(null),
-  };
+  const [values] = useState<SurfaceValues>({
+    settings: useSharedValue(settings),
+    targets: useSharedValue<PressTarget[]>([]),
+    layers: useSharedValue<SceneLayers>(createEmptyLayers),
+    layoutProgress: useSharedValue(1),
+    viewport: useSharedValue({ x, y, zoom }),
+    gesture: useSharedValue(INITIAL_GESTURE_STATE),
+    previews: useSharedValue<Preview[]>([]),
+    stylusPressure: useSharedValue<number | null>(null),
+  });
+  return values;
 }
