@@ -97,6 +97,21 @@ test.describe('card actions', () => {
     expect(await readMaps(page)).toEqual([]);
   });
 
+  test('a double tap on Delete does not confirm the deletion', async ({
+    page,
+  }) => {
+    await launchApp(page, { maps: [FAMILY_MAP] });
+    await getButton(page, `Actions for ${TITLE}`).tap();
+    await getButton(page, 'Delete').evaluate(async menuButton => {
+      menuButton.click();
+      // React renders the confirmation in a microtask.
+      await Promise.resolve();
+      document.querySelector('[aria-label="Delete"]').click();
+    });
+    await getButton(page, 'Cancel').tap();
+    expect(await readMaps(page)).toHaveLength(1);
+  });
+
   for (const expectedCount of [0, 1]) {
     test(`a shared file has ${expectedCount} reviews with the switch ${
       expectedCount ? 'on' : 'at its default'

@@ -25,7 +25,7 @@ test.describe('new ecomap', () => {
       { centerType: 'person', centerLabel: 'Client A' },
     ]);
     await expect(
-      page.getByText('Client A').filter({ visible: true }),
+      page.getByRole('button', { name: 'Client A, centre' }),
     ).toBeVisible();
     await getButton(page, 'Back').tap();
     await expect(getCards(page, 'Client A')).toBeVisible();

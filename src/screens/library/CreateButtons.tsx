@@ -1,25 +1,42 @@
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
+import { colors } from '../../constants/theme';
+import { useLibraryLayout } from './useLibraryLayout';
 
 interface CreateButtonsProps {
   onCreate: () => void;
   onShowTemplates: () => void;
 }
 
+/** Above this text size, the two labels do not fit side by side on a phone. */
+const MAX_LABELLED_FONT_SCALE = 1.15;
+
 export function CreateButtons({
   onCreate,
   onShowTemplates,
 }: CreateButtonsProps): ReactElement {
+  const { fontScale } = useLibraryLayout();
   return (
     <View style={styles.row}>
-      <Button
-        variant="tinted"
-        label="Templates"
-        onPress={onShowTemplates}
-        style={styles.templates}
-      />
+      {fontScale > MAX_LABELLED_FONT_SCALE ? (
+        <IconButton
+          icon={LayoutTemplate}
+          label="Templates"
+          color={colors.PRIMARY_TEXT}
+          onPress={onShowTemplates}
+        />
+      ) : (
+        <Button
+          variant="tinted"
+          label="Templates"
+          onPress={onShowTemplates}
+          style={styles.templates}
+        />
+      )}
       <Button
         icon={Plus}
         label="New ecomap"
@@ -31,7 +48,7 @@ export function CreateButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   templates: { flexGrow: 1, minHeight: 46 },
-  create: { flexGrow: 8, minHeight: 46 },
+  create: { flexGrow: 8, flexShrink: 1, minHeight: 46 },
 });

@@ -56,7 +56,12 @@ export function LibraryHeader(props: LibraryHeaderProps): ReactElement {
       ]}
     >
       <AppLogo />
-      <AppText variant="section" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="section"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.name}
+      >
         Kithmap
       </AppText>
       {isWide && (

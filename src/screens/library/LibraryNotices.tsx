@@ -41,9 +41,10 @@ export function LibraryNotices(): ReactElement {
   return (
     <>
       <AccessBanner style={styles.spacing} />
-      {status !== 'loading' &&
-        storage === 'cloud' &&
-        cloudStatus !== 'available' && (
+      {storage === 'cloud' &&
+        cloudStatus !== 'available' &&
+        status === 'ready' &&
+        entries.length > 0 && (
           <Notice
             icon={CloudOff}
             message="Your cloud drive can't be reached, so some ecomaps may be missing here."

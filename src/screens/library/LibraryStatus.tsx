@@ -1,8 +1,13 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StatusMessage } from '../../components/common/StatusMessage';
-import { useLibrary, useLibraryState } from '../../contexts/AppStateContext';
+import {
+  useLibrary,
+  useLibraryState,
+  useSettings,
+} from '../../contexts/AppStateContext';
 import { EmptyLibrary } from './EmptyLibrary';
 
 interface LibraryStatusProps {
@@ -16,7 +21,8 @@ export function LibraryStatus({
   onClearSearch,
 }: LibraryStatusProps): ReactElement {
   const library = useLibrary();
-  const { status, entries } = useLibraryState();
+  const { status, entries, cloudStatus } = useLibraryState();
+  const { storage } = useSettings();
   if (entries.length > 0) {
     return (
       <StatusMessage
@@ -44,6 +50,15 @@ export function LibraryStatus({
         />
       );
     case 'ready':
-      return <EmptyLibrary onCreate={onCreate} />;
+      return storage === 'cloud' && cloudStatus !== 'available' ? (
+        <StatusMessage
+          icon={CloudOff}
+          title="Your cloud drive can't be reached"
+          message="The ecomaps stored there will show again once it is back. Settings says how to reconnect it. Until then, new ecomaps are kept on this device."
+          action={{ label: 'New ecomap', variant: 'tinted', onPress: onCreate }}
+        />
+      ) : (
+        <EmptyLibrary onCreate={onCreate} />
+      );
   }
 }

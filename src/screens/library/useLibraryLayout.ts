@@ -1,4 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FONT_SCALE } from '../../components/common/AppText';
+import { clampNumber } from '../../diagram/geometry';
 import {
   useWindowLayout,
   type WindowLayout,
@@ -24,7 +26,8 @@ export function useLibraryLayout(): LibraryLayout {
   const contentWidth = layout.width - left - right - 2 * layout.screenMargin;
   const isCompact = !layout.isWide || layout.height < MIN_REGULAR_HEIGHT;
   const { gap, minCardWidth } = isCompact ? COMPACT : REGULAR;
-  const minColumnWidth = minCardWidth * Math.max(layout.fontScale, 1) + gap;
+  const fontScale = clampNumber(layout.fontScale, 1, MAX_FONT_SCALE);
+  const minColumnWidth = minCardWidth * Math.sqrt(fontScale) + gap;
   // Rounding keeps two columns on the narrowest phones.
   const roundCount = layout.isWide ? Math.floor : Math.round;
   const columnCount = Math.max(
@@ -32,5 +35,13 @@ export function useLibraryLayout(): LibraryLayout {
     1,
   );
   const cardWidth = (contentWidth + gap) / columnCount - gap;
-  return { ...layout, contentWidth, isCompact, gap, columnCount, cardWidth };
+  return {
+    ...layout,
+    fontScale,
+    contentWidth,
+    isCompact,
+    gap,
+    columnCount,
+    cardWidth,
+  };
 }

@@ -33,7 +33,7 @@ export function FileFailures({
       {failures.map(({ fileName, message }, index) => (
         <View key={index} style={styles.failure}>
           <AppText color={colors.TEXT_SECONDARY}>{message}</AppText>
-          {!hideLibraryDetails && fileName !== undefined && (
+          {!hideLibraryDetails && Boolean(fileName) && (
             <AppText variant="caption" color={colors.TEXT_MUTED}>
               {fileName}
             </AppText>

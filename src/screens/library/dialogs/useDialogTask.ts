@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { MapFileError } from '../../../domain/MapFileError';
 
 export interface DialogTask {
@@ -37,6 +37,8 @@ export function useDialogTask(): DialogTask {
           ? `This ecomap can't be read. ${error.message}`
           : failureMessage;
       hasStarted.current = false;
+      // Makes room for the message in a short window.
+      Keyboard.dismiss();
       setStatus({ isBusy: false, errorMessage });
       AccessibilityInfo.announceForAccessibility(errorMessage);
     }

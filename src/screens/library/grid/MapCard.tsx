@@ -43,7 +43,7 @@ export const MapCard = memo(function MapCardContent({
           {entry.isConflictCopy && (
             <View style={styles.conflictBadge}>
               <AppText variant="captionStrong" color={colors.WARNING_TEXT}>
-                Conflict
+                Conflict copy
               </AppText>
             </View>
           )}

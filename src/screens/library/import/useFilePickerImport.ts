@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useLibrary } from '../../../contexts/AppStateContext';
 import { useServices } from '../../../contexts/ServicesContext';
+import { MapFileError } from '../../../domain/MapFileError';
 import { useRequireAccess } from '../../../hooks/useRequireAccess';
 import {
   openFiles,
@@ -34,11 +35,13 @@ export function useFilePickerImport(
       if (file) {
         onResult(await openFiles([{ kind: 'copy', ...file }], library));
       }
-    } catch {
+    } catch (error) {
+      const message =
+        error instanceof MapFileError ? error.message : UNREADABLE_FILE_MESSAGE;
       onResult({
         mapKeys: [],
         importedCount: 0,
-        failures: [{ message: UNREADABLE_FILE_MESSAGE }],
+        failures: [{ message }],
       });
     } finally {
       isRunning.current = false;

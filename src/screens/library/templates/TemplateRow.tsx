@@ -24,7 +24,7 @@ export function TemplateRow({
 }: TemplateRowProps): ReactElement {
   const { isCompact, fontScale, gap, screenMargin, width } = useLibraryLayout();
   const { minCardWidth, previewSize } = isCompact ? COMPACT : REGULAR;
-  const cardWidth = minCardWidth * Math.max(Math.sqrt(fontScale), 1);
+  const cardWidth = minCardWidth * Math.sqrt(fontScale);
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
