@@ -109,6 +109,9 @@ test('creating, editing and exporting make no network request', async ({
   page.on('websocket', socket => urls.push(socket.url()));
   page.on('request', request => urls.push(request.url()));
   await launchApp(page, { tier: 'unlimited' });
+  await page.evaluate(() =>
+    Promise.all([...document.fonts].map(font => font.load())),
+  );
   const launchUrls = urls.splice(0);
 
   await createEditAndExport(page);
@@ -130,7 +133,7 @@ test.describe('a downgrade from Unlimited with 14 maps', () => {
     await getButton(page, 'New ecomap').tap();
 
     await expect(
-      getHeading(page, 'You have more ecomaps than Standard allows'),
+      getHeading(page, 'You’re over the Standard limit'),
     ).toBeVisible();
     expect(await readMaps(page)).toHaveLength(14);
   });
@@ -173,11 +176,11 @@ test.describe('the Canvas', () => {
   }) => {
     await launchCanvas(page, map);
     await resumeAfterDays(page, 6);
-    await expect(getVisibleText(page, 'Your trial ends')).toBeVisible();
+    await expect(getVisibleText(page, 'Trial ends')).toBeVisible();
 
     await getButton(page, 'Dismiss warning').tap();
 
-    await expect(getVisibleText(page, 'Your trial ends')).toBeHidden();
+    await expect(getVisibleText(page, 'Trial ends')).toBeHidden();
   });
 
   test('turns read-only by itself when the trial ends', async ({ page }) => {

@@ -14,7 +14,7 @@ export const PRIVACY_STATEMENT: LegalSection[] = [
   },
   {
     title: 'Where your ecomaps are kept',
-    text: 'Each ecomap is a file on this device, which you can see in its file browser. Kithmap also keeps previews and recovery copies in its own private storage. It adds no encryption to your device’s own, so use a passcode.',
+    text: 'Unless you use the cloud drive, each ecomap is a file on this device, which you can see in its file browser. Kithmap also keeps previews and recovery copies in its own private storage. It adds no encryption to your device’s own, so use a passcode.',
   },
   {
     title: 'Your cloud drive',
@@ -30,7 +30,7 @@ export const PRIVACY_STATEMENT: LegalSection[] = [
   },
   {
     title: 'Purchases',
-    text: 'The only service Kithmap contacts is your device’s app store, to show prices and to buy or confirm a plan. It sends the store nothing from your ecomaps and never sees your payment details. Your plan and your trial dates are kept on this device.',
+    text: 'Apart from your cloud drive, the only service Kithmap contacts is your device’s app store, to show prices and to buy or confirm a plan. It sends the store nothing from your ecomaps and never sees your payment details. Your plan and your trial dates are kept on this device.',
   },
 ];
 

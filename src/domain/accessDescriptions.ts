@@ -28,9 +28,9 @@ export function describeTier({
   return TIER_NAMES[tier];
 }
 
-/** Returns "Tuesday at 14:30", which is unambiguous for a near deadline. */
+/** Returns "Tuesday 14:30", which is unambiguous for a near deadline. */
 export function formatDeadline(deadline: Deadline): string {
-  return moment(deadline.time).format('dddd [at] HH:mm');
+  return moment(deadline.time).format('dddd HH:mm');
 }
 
 const PERIOD_UNITS: Record<string, string> = {

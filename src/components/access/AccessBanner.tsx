@@ -5,7 +5,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { routeNames } from '../../constants/navigation';
 import { colors, radii } from '../../constants/theme';
 import { useAccess, useAccessStore } from '../../contexts/AccessContext';
+import type { Deadline } from '../../domain/access';
 import { useObservable } from '../../hooks/useObservable';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
@@ -16,19 +18,25 @@ interface AccessBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With less room than this beside it, the button wraps below the text. */
+const MIN_TEXT_WIDTH = 140;
+
 /** Says why the maps are read-only, or soon will be, and offers the fix. */
 export function AccessBanner({
   style,
 }: AccessBannerProps): ReactElement | null {
   const navigation = useNavigation();
+  const { fontScale } = useWindowLayout();
   const access = useAccess();
   const isStoreUnreachable = useObservable(useAccessStore().isStoreUnreachable);
-  // A dismissed warning returns when one day fewer is left.
-  const [dismissedDaysLeft, setDismissedDaysLeft] = useState<number>();
+  const [dismissedDeadline, setDismissedDeadline] = useState<Deadline>();
   const content = getBannerContent(access, isStoreUnreachable);
   const warningDeadline = access.readOnlyReason ? null : access.deadline;
+  // A dismissed warning returns on the last day, and for a later deadline.
   const isDismissed =
-    warningDeadline !== null && warningDeadline.daysLeft === dismissedDaysLeft;
+    warningDeadline !== null &&
+    warningDeadline.time === dismissedDeadline?.time &&
+    warningDeadline.daysLeft === dismissedDeadline.daysLeft;
   if (!content || isDismissed) {
     return null;
   }
@@ -42,8 +50,10 @@ export function AccessBanner({
   return (
     <View role="status" aria-live="polite" style={[styles.banner, style]}>
       <View style={styles.body}>
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{content.title}</AppText>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" color={colors.WARNING_TEXT}>
+            {content.title}
+          </AppText>
           <AppText variant="caption" color={colors.TEXT_SECONDARY}>
             {content.message}
           </AppText>
@@ -59,7 +69,7 @@ export function AccessBanner({
         <IconButton
           icon={X}
           label="Dismiss warning"
-          onPress={() => setDismissedDaysLeft(warningDeadline.daysLeft)}
+          onPress={() => setDismissedDeadline(warningDeadline)}
         />
       )}
     </View>
@@ -73,8 +83,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: radii.CARD,
-    borderColor: colors.NOTE_BORDER,
-    backgroundColor: colors.NOTE,
+    borderColor: colors.WARNING_TEXT,
+    backgroundColor: colors.SURFACE,
   },
   body: {
     flexGrow: 1,
@@ -83,6 +93,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  // The button wraps below the text where less than flexBasis is left beside it.
-  text: { flexGrow: 1, flexBasis: 160, paddingLeft: 12, paddingVertical: 4 },
+  text: { flexGrow: 1, flexShrink: 1, paddingLeft: 12, paddingVertical: 4 },
 });

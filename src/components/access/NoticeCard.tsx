@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../common/AppText';
 import type { BillingNotice } from './billingNotices';
 
@@ -13,12 +14,16 @@ const KIND_STYLES = {
   error: { Icon: CircleAlert, color: colors.DANGER },
 };
 
+/** With less room than this beside it, the button wraps below the text. */
+const MIN_CONTENT_WIDTH = 160;
+
 /** The outcome of a purchase or a restore. children is an optional button. */
 export function NoticeCard({
   notice: { kind, title, message },
   children,
 }: PropsWithChildren<{ notice: BillingNotice }>): ReactElement {
   const { Icon, color } = KIND_STYLES[kind];
+  const { fontScale } = useWindowLayout();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
@@ -26,12 +31,16 @@ export function NoticeCard({
 
   return (
     <View role="alert" style={[styles.card, { borderColor: color }]}>
-      <Icon size={sizes.ICON} color={color} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color={colors.TEXT_SECONDARY}>
-          {message}
-        </AppText>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
+        <Icon size={sizes.ICON} color={color} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="caption" color={colors.TEXT_SECONDARY}>
+            {message}
+          </AppText>
+        </View>
       </View>
       {children}
     </View>
@@ -51,5 +60,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.CARD,
     backgroundColor: colors.SURFACE,
   },
-  text: { flexGrow: 1, flexBasis: 160, gap: 2 },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  text: { flex: 1, gap: 2 },
 });

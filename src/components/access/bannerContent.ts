@@ -21,8 +21,8 @@ function getWarningContent(
   }
   if (tier === 'trial') {
     return {
-      title: `Your trial ends ${formatDeadline(deadline)}`,
-      message: 'Choose a plan to keep editing after that.',
+      title: `Trial ends ${formatDeadline(deadline)}`,
+      message: 'Choose a plan to keep editing.',
       action: 'seePlans',
     };
   }
@@ -30,7 +30,7 @@ function getWarningContent(
   return isStoreUnreachable
     ? {
         title: `Go online by ${formatDeadline(deadline)}`,
-        message: 'Kithmap needs to confirm your plan for you to keep editing.',
+        message: 'Confirm your plan to keep editing.',
         action: 'reconnect',
       }
     : null;
@@ -56,7 +56,7 @@ export function getBannerContent(
       };
     case 'overLimit':
       return {
-        title: `Read-only: Standard allows ${STANDARD_MAP_LIMIT} ecomaps`,
+        title: `Read-only: over ${STANDARD_MAP_LIMIT} ecomaps`,
         message: `To edit, delete ${formatCount(
           access.excessMapCount,
           'ecomap',
@@ -67,7 +67,7 @@ export function getBannerContent(
       return isStoreUnreachable
         ? {
             title: 'Read-only: reconnect to edit',
-            message: `Your plan was last confirmed over ${OFFLINE_DAY_COUNT} days ago. Go online, then try again.`,
+            message: `Go online to confirm your plan. It has been over ${OFFLINE_DAY_COUNT} days.`,
             action: 'reconnect',
           }
         : {

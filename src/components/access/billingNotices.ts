@@ -57,8 +57,8 @@ export function createErrorNotice(
           ? "Couldn't restore purchases"
           : "The purchase didn't go through",
         message: isRestore
-          ? `Check that you are signed in to ${storeName}, then try again.`
-          : `Check your payment details in ${storeName}, then try again.`,
+          ? `Check that you are signed in to your ${storeName} account, then try again.`
+          : `Check your ${storeName} payment details, then try again.`,
       };
   }
 }

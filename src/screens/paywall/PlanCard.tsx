@@ -10,6 +10,7 @@ import {
   formatBillingPeriod,
   TIER_NAMES,
 } from '../../domain/accessDescriptions';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { Product } from '../../services/Billing';
 import { getPlanCaveat, PLAN_FEATURES } from './paywallText';
 
@@ -27,6 +28,7 @@ export function PlanCard({
   onChoose,
 }: PlanCardProps): ReactElement {
   const access = useAccess();
+  const { isWide } = useWindowLayout();
   const caveat = getPlanCaveat(access, id);
   const isFeatured = id === 'unlimited';
   const name = TIER_NAMES[id];
@@ -36,24 +38,28 @@ export function PlanCard({
     <View
       role="group"
       aria-label={name}
-      style={[styles.card, isFeatured && styles.featured]}
+      style={[
+        styles.card,
+        isWide && styles.wideCard,
+        isFeatured && styles.featured,
+      ]}
     >
       <View>
         <AppText role="heading" variant="section">
           {name}
         </AppText>
-        <AppText variant="hero">
-          {localizedPrice}
-          <AppText color={colors.TEXT_MUTED}>
-            {` every ${formatBillingPeriod(billingPeriod)}`}
-          </AppText>
-        </AppText>
+        <View style={styles.price}>
+          <AppText variant="hero">{localizedPrice}</AppText>
+          <AppText color={colors.TEXT_MUTED}>{`every ${formatBillingPeriod(
+            billingPeriod,
+          )}`}</AppText>
+        </View>
       </View>
-      <View style={styles.features}>
+      <View style={[styles.features, isWide && styles.wideFeatures]}>
         {PLAN_FEATURES[id].map(feature => (
           <View key={feature} style={styles.feature}>
             <Check size={sizes.ICON} color={colors.PRIMARY} />
-            <AppText variant="row" style={styles.label}>
+            <AppText variant={isWide ? 'row' : 'body'} style={styles.label}>
               {feature}
             </AppText>
           </View>
@@ -86,15 +92,23 @@ export function PlanCard({
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    padding: 24,
-    gap: 16,
-    borderWidth: 1,
+    padding: 16,
+    gap: 12,
+    borderWidth: 2,
     borderColor: colors.BORDER,
     borderRadius: radii.CARD,
     backgroundColor: colors.SURFACE,
   },
-  featured: { padding: 23, borderWidth: 2, borderColor: colors.PRIMARY },
-  features: { flexGrow: 1, gap: 12 },
+  wideCard: { padding: 24, gap: 16 },
+  featured: { borderColor: colors.PRIMARY },
+  price: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  features: { flexGrow: 1, gap: 6 },
+  wideFeatures: { gap: 12 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   label: { flex: 1 },
   currentPlan: {

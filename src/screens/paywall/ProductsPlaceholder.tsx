@@ -38,7 +38,7 @@ export function ProductsPlaceholder({
     failed: {
       icon: CircleAlert,
       title: "Couldn't load the prices",
-      message: `Check that you are signed in to ${storeName}, then try again.`,
+      message: `Check that you are signed in to your ${storeName} account, then try again.`,
       action,
     },
   }[status];

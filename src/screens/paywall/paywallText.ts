@@ -15,8 +15,7 @@ interface Heading {
   message: string;
 }
 
-const ALWAYS_OPEN_MESSAGE =
-  'You can always open and export the ecomaps you’ve made.';
+const ALWAYS_OPEN_MESSAGE = 'You can always open and export your ecomaps.';
 
 export const PLAN_FEATURES: Record<PlanId, string[]> = {
   standard: [
@@ -70,7 +69,7 @@ export function getHeading(
       };
     case 'overLimit':
       return {
-        title: 'You have more ecomaps than Standard allows',
+        title: 'You’re over the Standard limit',
         message: `To edit again, choose Unlimited or delete ${formatCount(
           access.excessMapCount,
           'ecomap',
@@ -120,7 +119,7 @@ export function getPlanCaveat(access: Access, planId: PlanId): string | null {
 }
 
 export function getRenewalTerms(access: Access, storeName: string): string {
-  const renewal = `Payment is taken from your ${storeName} account. A plan renews automatically at the price shown, unless you cancel in ${storeName} at least 24 hours before it renews.`;
+  const renewal = `Payment is taken from your ${storeName} account. A plan renews automatically at the price shown, unless you cancel at least 24 hours before it renews.`;
   return access.tier === 'trial'
     ? `The ${TRIAL_DAY_COUNT}-day trial never charges you. After it, ecomaps are read-only without a plan. A plan starts at once and replaces the trial. ${renewal}`
     : renewal;

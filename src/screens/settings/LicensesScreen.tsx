@@ -37,7 +37,7 @@ function LicenseRow({ entry }: { entry: LicenseEntry }): ReactElement {
 
 export function LicensesScreen(): ReactElement {
   return (
-    <ScreenFrame header="Open-source licences">
+    <ScreenFrame header="Licences">
       <FlatList
         data={licenses.entries}
         keyExtractor={entry => entry.name}

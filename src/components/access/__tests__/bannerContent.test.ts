@@ -12,13 +12,13 @@ test('there is no banner early in the trial', () => {
 
 test('the trial warning names the day and the time of the end', () => {
   expect(getBannerContent(createAccess({ day: 6 }), false).title).toBe(
-    'Your trial ends Monday at 14:30',
+    'Trial ends Monday 14:30',
   );
 });
 
 test('the offline warning shows once a verification has failed', () => {
   expect(getBannerContent(createCachedPlanAccess(6), true).title).toBe(
-    'Go online by Monday at 14:30',
+    'Go online by Monday 14:30',
   );
 });
 
