@@ -74,7 +74,7 @@ export function LibraryToolbar({
             </View>
           )}
           {/* A narrow header has no room for the badge. */}
-          {!isWide && !hasMaps && <PlanBadge />}
+          {!isWide && status === 'ready' && !hasMaps && <PlanBadge />}
         </View>
         {hasMaps && (
           <View style={[styles.tools, isSearchInline && styles.inlineTools]}>

@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../../constants/theme';
 import { useLibrary } from '../../../contexts/AppStateContext';
+import { BoundedCache } from '../../../diagram/BoundedCache';
 import type { LibraryEntry } from '../../../storage/MapLibrary';
 
 interface PlaceholderProps {
@@ -14,6 +15,13 @@ interface PlaceholderProps {
   color?: string;
   backgroundColor?: string;
 }
+
+const CACHE_CAPACITY = 100;
+// FlatList remounts a row whose cards change, as each keystroke of a search does.
+// Without the cache, their thumbnails would go blank and be read again.
+const thumbnailCache = new BoundedCache<{ uri?: string | null }>(
+  CACHE_CAPACITY,
+);
 
 function Placeholder({
   icon: Icon,
@@ -34,19 +42,29 @@ function ThumbnailImage({
   entry: LibraryEntry;
 }): ReactElement | null {
   const library = useLibrary();
-  const [uri, setUri] = useState<string | null>();
   const { key, contentVersion } = entry;
+  const cached = thumbnailCache.getOrCreate(contentVersion, () => ({}));
+  const [uri, setUri] = useState(cached.uri);
 
   useEffect(() => {
+    if (cached.uri) {
+      setUri(cached.uri);
+      return undefined;
+    }
     let isCurrent = true;
     library
       .loadThumbnail(key)
       .catch(() => null)
-      .then(loadedUri => isCurrent && setUri(loadedUri));
+      .then(loadedUri => {
+        cached.uri = loadedUri;
+        if (isCurrent) {
+          setUri(loadedUri);
+        }
+      });
     return () => {
       isCurrent = false;
     };
-  }, [library, key, contentVersion]);
+  }, [library, key, cached]);
 
   if (uri === undefined) {
     return null;
