@@ -11,6 +11,6 @@ module.exports = {
   ],
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@gorhom|@lucide|@exodus|lucide-react-native|nanoid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@gorhom|@lucide|@exodus|@dr.pogodin|lucide-react-native|nanoid))',
   ],
 };

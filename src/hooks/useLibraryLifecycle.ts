@@ -9,7 +9,7 @@ const NOTICE_MESSAGES: Record<LibraryNotice, string> = {
   saveFailed: SAVE_FAILED_MESSAGE,
   saveRefused: "Couldn't save the last change — undo it and try again",
   conflictCopyCreated:
-    'This ecomap was also changed somewhere else. Both versions are kept, one marked “(conflict)”.',
+    'This ecomap was also changed somewhere else. Both versions are kept, marked “(conflict)”.',
   keptOnDevice:
     "Your cloud drive can't be reached. Your changes are kept on this device.",
 };
