@@ -84,6 +84,8 @@ export function CanvasSurface(props: CanvasSurfaceProps): ReactElement {
     publisher.setContent({ state, scene, selection }, !isMotionReduced);
   }, [publisher, state, scene, selection, isMotionReduced, publicationCount]);
 
+  useEffect(() => () => publisher.cancelDeferredInk(), [publisher]);
+
   // Rotation moves the map under the pointers, so it cancels their gesture.
   useEffect(() => {
     scheduleOnUI(

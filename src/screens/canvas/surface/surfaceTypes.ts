@@ -22,8 +22,6 @@ export interface ViewInsets {
 export interface CanvasSurfaceHandle {
   /** Fits bounds between the insets, at a zoom of at most 1. */
   fitBounds(bounds: Bounds, insets: ViewInsets): void;
-  /** Pans, and zooms out if needed, as little as brings bounds between the insets. */
-  revealBounds(bounds: Bounds, insets: ViewInsets): void;
   setViewport(viewport: Viewport): void;
   /** Returns the viewport where the latest gesture ended, or the target of the latest animation. */
   getViewport(): Viewport;

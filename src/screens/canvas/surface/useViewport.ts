@@ -10,7 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ANIMATION_DURATION_MS } from '../../../constants/theme';
 import type { Viewport } from '../../../domain/ecomap';
 import type { CanvasSurfaceHandle, CanvasSurfaceProps } from './surfaceTypes';
-import { getFittingViewport, getRevealingViewport } from './viewport';
+import { getFittingViewport } from './viewport';
 
 interface ViewportControl {
   /** Where the latest gesture ended, or where the current animation will end. */
@@ -72,10 +72,6 @@ export function useViewport(
       return {
         fitBounds: (bounds, insets) =>
           animateViewport(getFittingViewport(bounds, insets, getProps())),
-        revealBounds: (bounds, insets) =>
-          animateViewport(
-            getRevealingViewport(targetRef.current, bounds, insets, getProps()),
-          ),
         setViewport: animateViewport,
         getViewport: () => targetRef.current,
       };

@@ -42,6 +42,16 @@ describe('a palm', () => {
     ]);
   });
 
+  test('that hides the stylus’s type until its first move leaves only the stroke', () => {
+    const driver = new GestureDriver().pressFinger(100, 100);
+    driver.sendEvent({
+      type: 'move',
+      touches: [{ id: 0, x: 150, y: 100 }],
+      pressure: NaN,
+    });
+    expect(driver.liftPointer().listResults()).toEqual(ONE_STROKE);
+  });
+
   test('that rests between strokes lets the stylus draw again', () => {
     const driver = new GestureDriver().pressFinger(800, 600);
     driver.pressFinger(400, 400, 1).moveStylus(450, 400, 1).liftPointer(1);

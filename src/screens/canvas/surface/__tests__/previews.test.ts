@@ -51,6 +51,35 @@ const map = addDot(
 );
 const movedMap = moveNode(map, 'work', { x: 0, y: 400 });
 
+/** Three full chunks of dots and one more, from (0, 500) to the right. */
+const inkMap = Array.from({ length: 3 * CHUNK_SIZE + 1 }, (_, x) => x).reduce(
+  (result, x) => addDot(result, x, 500),
+  emptyMap,
+);
+
+describe('a map with much ink', () => {
+  test('first shows its diagram alone', () => {
+    const driver = new SurfaceDriver(inkMap, graphics);
+    expect([driver.isPaintedAt(0, 0), driver.isPaintedAt(0, 500)]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test('shows its last stroke a few frames later', () => {
+    const driver = new SurfaceDriver(inkMap, graphics);
+    jest.advanceTimersByTime(200);
+    expect(driver.isPaintedAt(3 * CHUNK_SIZE + 3, 500)).toBe(true);
+  });
+
+  test('shows a new stroke at once', () => {
+    const driver = new SurfaceDriver(inkMap, graphics);
+    expect(driver.renderMap(addDot(inkMap, 0, 600)).isPaintedAt(0, 600)).toBe(
+      true,
+    );
+  });
+});
+
 describe('a drag', () => {
   function startDrag() {
     return new SurfaceDriver(map, graphics)
@@ -133,11 +162,8 @@ describe('a stroke', () => {
   });
 
   test('records only the last chunk of ink again', () => {
-    let inkMap = emptyMap;
-    for (let index = 0; index < 3 * CHUNK_SIZE + 1; index++) {
-      inkMap = addDot(inkMap, index, 500);
-    }
     const driver = new SurfaceDriver(inkMap, graphics);
+    jest.advanceTimersByTime(1000);
     const getPaint = jest.spyOn(graphics.paints, 'getOrCreate');
     driver.renderMap(addDot(inkMap, 0, 600));
     expect(getPaint).toHaveBeenCalledTimes(2);

@@ -5,13 +5,14 @@ import type {
   ElementReference,
   NodeElement,
   Scene,
+  SceneElement,
 } from '../../../../diagram/scene';
 import type { Graphics } from '../../../../diagram/skia/graphics';
 import type { MapState, Point } from '../../../../domain/ecomap';
 import type { MotionDriver, SurfaceValues } from '../surfaceValues';
 import { recordMotion } from './recordMotion';
 import { createSelectionMarks } from './selectionMark';
-import { recordStillPicture } from './stillPicture';
+import { CHUNK_SIZE, recordStillPicture } from './stillPicture';
 
 export interface SurfaceContent {
   state: MapState;
@@ -44,6 +45,7 @@ export class LayerPublisher {
   private drag: { gestureId: number; mover: ElementReference } | null = null;
   private erasure: { gestureId: number; ids: Set<string> } | null = null;
   private layoutOffsets = new Map<string, Point>();
+  private deferredInk: SceneElement[] = [];
   private releasedGestureId = 0;
   private finishedGestureId = 0;
 
@@ -60,6 +62,9 @@ export class LayerPublisher {
     );
     if (this.drag?.mover.kind === 'node') {
       offsets.delete(this.drag.mover.id);
+    }
+    if (!this.content && content.scene.ink.length > CHUNK_SIZE) {
+      this.deferInk(content.scene.ink);
     }
     this.content = content;
     this.finishedGestureId = this.releasedGestureId;
@@ -95,6 +100,22 @@ export class LayerPublisher {
       this.clearGestures(gestureId => gestureId === cancelledId);
       this.publishLayers();
     }
+  }
+
+  /** Stops the work that is scheduled for later frames. */
+  cancelDeferredInk(): void {
+    this.deferredInk = [];
+  }
+
+  /** A stroke's outline is slow to compute, so a map opens without its ink and gains a chunk a frame. */
+  private deferInk(ink: SceneElement[]): void {
+    this.deferredInk = ink;
+    requestAnimationFrame(() => {
+      if (this.deferredInk.length > 0) {
+        this.deferInk(this.deferredInk.slice(CHUNK_SIZE));
+        this.publishLayers();
+      }
+    });
   }
 
   private clearGestures(isOver: (gestureId: number) => boolean): void {
@@ -163,6 +184,7 @@ export class LayerPublisher {
         : null;
     const hiddenElements = new Set([
       ...(recording?.movingElements ?? []),
+      ...this.deferredInk,
       ...(erasure ? scene.ink.filter(({ id }) => erasure.ids.has(id)) : []),
     ]);
     this.values.layers.set({

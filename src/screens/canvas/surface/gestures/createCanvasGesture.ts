@@ -29,7 +29,6 @@ export function createCanvasGesture(
   }
 
   const pan = Gesture.Pan()
-    .withTestId('canvas-pan')
     .minDistance(0)
     .enableTrackpadTwoFingerGesture(true)
     .onBegin(({ stylusData }) => {
@@ -51,8 +50,11 @@ export function createCanvasGesture(
         dispatchEvent({ type: 'down', touch, isStylus, pressure });
       }
     })
-    .onTouchesMove(({ changedTouches }) => {
-      const pressure = stylusPressure.get();
+    .onTouchesMove(({ changedTouches, pointerType, numberOfTouches }) => {
+      // Beside a resting palm, iOS reports the stylus's type late and may omit its pressure.
+      const isStylus =
+        pointerType === PointerType.STYLUS && numberOfTouches === 1;
+      const pressure = stylusPressure.get() ?? (isStylus ? NaN : null);
       dispatchEvent({ type: 'move', touches: changedTouches, pressure });
     })
     .onTouchesUp(({ changedTouches }) => {
@@ -77,7 +79,6 @@ export function createCanvasGesture(
     });
 
   const pinch = Gesture.Pinch()
-    .withTestId('canvas-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       dispatchEvent({
         type: 'trackpadChange',
