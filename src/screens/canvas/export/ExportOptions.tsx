@@ -89,6 +89,6 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 8, overflow: 'hidden' },
+  container: { gap: 8 },
   icon: { marginVertical: 2 },
 });

@@ -69,14 +69,22 @@ export function ExportSheet({
       <View style={styles.columns}>
         <ExportPreview prepared={prepared} style={styles.previewColumn} />
         <View style={styles.optionsColumn}>
-          <ScrollView>{options}</ScrollView>
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.scrollContent}
+          >
+            {options}
+          </ScrollView>
           {footer}
         </View>
       </View>
     </SheetFrame>
   ) : (
     <SheetFrame maxWidth={PORTRAIT_MAX_WIDTH} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.stack}>
+      <ScrollView
+        style={styles.scroller}
+        contentContainerStyle={styles.scrollContent}
+      >
         <ExportPreview prepared={prepared} style={styles.stackedPreview} />
         {options}
       </ScrollView>
@@ -89,6 +97,8 @@ const styles = StyleSheet.create({
   columns: { height: 480, flexShrink: 1, flexDirection: 'row', gap: 24 },
   previewColumn: { flex: 1 },
   optionsColumn: { width: 320, maxWidth: '55%' },
-  stack: { gap: 16 },
+  // The chip grid extends a few points beyond its parent, and must not scroll sideways.
+  scroller: { marginHorizontal: -4 },
+  scrollContent: { paddingHorizontal: 4, gap: 16 },
   stackedPreview: { width: '100%', aspectRatio: 1.28 },
 });
