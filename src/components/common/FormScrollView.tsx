@@ -1,5 +1,6 @@
 import {
   createContext,
+  useCallback,
   useRef,
   type PropsWithChildren,
   type ReactElement,
@@ -23,7 +24,7 @@ export function FormScrollView({
   const focusedField = useRef<View>(null);
   const visibleRange = useRef({ top: 0, height: 0 });
 
-  function revealFocusedField(): void {
+  const revealFocusedField = useCallback(() => {
     if (!contentRef.current) {
       return;
     }
@@ -38,12 +39,15 @@ export function FormScrollView({
         });
       },
     );
-  }
+  }, []);
 
-  function setFocusedField(field: View | null): void {
-    focusedField.current = field;
-    revealFocusedField();
-  }
+  const setFocusedField = useCallback(
+    (field: View | null) => {
+      focusedField.current = field;
+      revealFocusedField();
+    },
+    [revealFocusedField],
+  );
 
   return (
     <ScrollView

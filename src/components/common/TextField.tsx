@@ -1,5 +1,6 @@
 import {
   useContext,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -43,6 +44,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    setFocusedField(fieldRef.current);
+    return () => setFocusedField(null);
+  }, [isFocused, setFocusedField]);
   const length = countCodePoints(value);
   const isCountShown =
     !isCountHidden &&
@@ -67,12 +75,10 @@ export function TextField({
           }
           onFocus={event => {
             setIsFocused(true);
-            setFocusedField(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
-            setFocusedField(null);
             onBlur?.(event);
           }}
           multiline={multiline}

@@ -32,11 +32,11 @@ export function CanvasWorkspace({
     closePanel,
     showReview,
   } = useCanvas();
-  const initialViewport = session.initialMap.viewport;
   const layout = useCanvasLayout();
-  const camera = useCanvasCamera(layout, initialViewport);
+  const camera = useCanvasCamera(layout, session.initialMap.viewport);
+  const { initialViewport } = camera;
   const surfaceHandlers = useSurfaceHandlers();
-  const [zoom, setZoom] = useState(initialViewport.zoom);
+  const [zoom, setZoom] = useState<number>();
   const [penStyle, setPenStyle] = useState(DEFAULT_PEN_STYLE);
   const [isExporting, setIsExporting] = useState(false);
 
@@ -57,26 +57,28 @@ export function CanvasWorkspace({
   return (
     <View style={styles.screen}>
       <View aria-hidden={isExporting} style={styles.screen}>
-        <CanvasSurface
-          ref={camera.surfaceRef}
-          state={shownMap}
-          scene={scene}
-          width={layout.width}
-          height={layout.height}
-          initialViewport={initialViewport}
-          tool={tool}
-          penStyle={penStyle}
-          selection={getSelection(panel)}
-          isReadOnly={isReadOnly}
-          onViewportChange={viewport => {
-            setZoom(viewport.zoom);
-            session.recordViewport(viewport);
-          }}
-          onPointerDownChange={isPointerDown =>
-            session.setPointerDown(isPointerDown)
-          }
-          {...surfaceHandlers}
-        />
+        {initialViewport && (
+          <CanvasSurface
+            ref={camera.surfaceRef}
+            state={shownMap}
+            scene={scene}
+            width={layout.width}
+            height={layout.height}
+            initialViewport={initialViewport}
+            tool={tool}
+            penStyle={penStyle}
+            selection={getSelection(panel)}
+            isReadOnly={isReadOnly}
+            onViewportChange={viewport => {
+              setZoom(viewport.zoom);
+              session.recordViewport(viewport);
+            }}
+            onPointerDownChange={isPointerDown =>
+              session.setPointerDown(isPointerDown)
+            }
+            {...surfaceHandlers}
+          />
+        )}
         <TopBars
           layout={layout}
           saveStatus={session.saveStatus}
@@ -85,7 +87,7 @@ export function CanvasWorkspace({
         <BottomBars
           layout={layout}
           camera={camera}
-          zoom={zoom}
+          zoom={zoom ?? initialViewport?.zoom ?? 1}
           penStyle={penStyle}
           onPenStyleChange={setPenStyle}
         />

@@ -92,13 +92,13 @@ export function BottomBars({
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', pointerEvents: 'box-none' },
-  toolbottomSlot: {
+  toolbarSlot: {
     flex: 1,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
   middleSlot: { justifyContent: 'center' },
-  barSlot: { justifyContent: 'flex-end' },
+  bottomSlot: { justifyContent: 'flex-end' },
   row: {
     position: 'absolute',
     right: 0,

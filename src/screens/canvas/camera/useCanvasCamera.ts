@@ -11,6 +11,7 @@ import type { Viewport } from '../../../domain/ecomap';
 import { useCanvas } from '../CanvasContext';
 import { getPanelInsets, type PanelSide } from '../panels/panelGeometry';
 import type { CanvasSurfaceHandle } from '../surface/surfaceTypes';
+import { getFittingViewport } from '../surface/viewport';
 import type { CanvasLayout } from '../useCanvasLayout';
 import {
   choosePanelSide,
@@ -22,6 +23,8 @@ import {
 
 export interface CanvasCamera {
   surfaceRef: RefObject<CanvasSurfaceHandle | null>;
+  /** Unset until the bars are measured. */
+  initialViewport: Viewport | undefined;
   panelSide: PanelSide;
   setPanelHeight: (height: number) => void;
   fitMap: () => void;
@@ -32,15 +35,21 @@ export interface CanvasCamera {
 /** Moves the view so that the selection is clear of the bars, the panel and the keyboard. */
 export function useCanvasCamera(
   layout: CanvasLayout,
-  initialViewport: Viewport,
+  storedViewport: Viewport,
 ): CanvasCamera {
   const { scene, panel, comparison } = useCanvas();
   const surfaceRef = useRef<CanvasSurfaceHandle>(null);
   const [panelHeight, setPanelHeight] = useState(0);
-  // A map that still has the default viewport has never been shown, so it opens fitted.
-  const [fitRequestCount, setFitRequestCount] = useState(
-    isSameViewport(initialViewport, DEFAULT_VIEWPORT) ? 1 : 0,
-  );
+  const [fitRequestCount, setFitRequestCount] = useState(0);
+  const [initialViewport, setInitialViewport] = useState<Viewport>();
+  if (!initialViewport && layout.isMeasured) {
+    // A map that still has the default viewport has never been shown, so it opens fitted.
+    setInitialViewport(
+      isSameViewport(storedViewport, DEFAULT_VIEWPORT)
+        ? getFittingViewport(scene.bounds, layout.barInsets, layout)
+        : storedViewport,
+    );
+  }
 
   // The side is chosen once for each panel, so that the card stays put while the view moves.
   const [placement, setPlacement] = useState({
@@ -49,7 +58,7 @@ export function useCanvasCamera(
     side: 'right' as PanelSide,
   });
   if (placement.panel !== panel || placement.width !== layout.width) {
-    const viewport = surfaceRef.current?.getViewport() ?? initialViewport;
+    const viewport = surfaceRef.current?.getViewport() ?? storedViewport;
     setPlacement({
       panel,
       width: layout.width,
@@ -70,10 +79,10 @@ export function useCanvasCamera(
 
   const handleFitRequest = useEffectEvent(fitMap);
   useEffect(() => {
-    if (fitRequestCount > 0 && layout.isMeasured) {
+    if (fitRequestCount > 0) {
       handleFitRequest();
     }
-  }, [fitRequestCount, layout.isMeasured]);
+  }, [fitRequestCount]);
 
   /** Set while a sheet or the keyboard has pushed the view aside. */
   const displacement = useRef<{ resting: Viewport; displaced: Viewport }>(null);
@@ -120,6 +129,7 @@ export function useCanvasCamera(
 
   return {
     surfaceRef,
+    initialViewport,
     panelSide: placement.side,
     setPanelHeight,
     fitMap,
