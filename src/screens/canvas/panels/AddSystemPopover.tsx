@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import {
-  Dialog,
-  type DialogPlacement,
-} from '../../../components/common/Dialog';
+import { Dialog } from '../../../components/common/Dialog';
 import { Grid } from '../../../components/common/Grid';
 import { useGraphics } from '../../../contexts/AppStateContext';
 import { applyAutoLayout } from '../../../diagram/layout/autoLayout';
