@@ -59,6 +59,11 @@ function applyEffect(
     case 'setViewport':
       values.viewport.set(effect.viewport);
       break;
+    case 'settleViewport':
+      // Setting the value also stops an animation that would leave it.
+      values.viewport.set(effect.viewport);
+      scheduleOnRN(handleReport, effect, gestureId);
+      break;
     case 'setDragOffset':
       setPreview(values, gestureId, { ...preview, dragOffset: effect.offset });
       break;

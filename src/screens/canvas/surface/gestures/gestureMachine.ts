@@ -19,12 +19,7 @@ import {
   getTrackpadViewport,
   isFinitePoint,
 } from './navigation';
-
-// In screen points.
-const FINGER_TAP_SLOP = 8;
-const STYLUS_TAP_SLOP = 4;
-/** A second finger turns a shorter stroke into a pinch, and leaves a longer one alone. */
-const MAX_PINCH_STROKE_LENGTH = 80;
+import { getLandingRole, listActivePointers, trackTouches } from './pointers';
 
 export const INITIAL_GESTURE_STATE: GestureState = {
   id: 0,
@@ -32,11 +27,6 @@ export const INITIAL_GESTURE_STATE: GestureState = {
   pointers: [],
   isStylus: false,
 };
-
-function listActivePointers(pointers: TrackedPointer[]): TrackedPointer[] {
-  'worklet';
-  return pointers.filter(({ role }) => role === 'active');
-}
 
 function createIdleState(
   { id }: GestureState,
@@ -84,22 +74,6 @@ function startGesture(
   };
 }
 
-function getLandingRole({
-  mode,
-  pointers,
-  isStylus,
-}: GestureState): TrackedPointer['role'] {
-  'worklet';
-  if (isStylus) {
-    return 'ignored';
-  }
-  const isLongStroke =
-    mode.kind === 'drawing' && mode.screenLength > MAX_PINCH_STROKE_LENGTH;
-  return isLongStroke || pointers.some(({ role }) => role !== 'active')
-    ? 'undecided'
-    : 'active';
-}
-
 function handleDown(
   previousState: GestureState,
   { touch, isStylus, pressure }: Extract<GestureEvent, { type: 'down' }>,
@@ -136,12 +110,7 @@ function movePointers(
   context: GestureContext,
 ): GestureTransition {
   'worklet';
-  const slop = state.isStylus ? STYLUS_TAP_SLOP : FINGER_TAP_SLOP;
-  const pointers = state.pointers.map(pointer => {
-    const { x, y } = touches.find(({ id }) => id === pointer.id) ?? pointer;
-    const distance = Math.hypot(x - pointer.start.x, y - pointer.start.y);
-    return { ...pointer, x, y, hasMoved: pointer.hasMoved || distance > slop };
-  });
+  const pointers = trackTouches(state, touches);
   const activePointers = listActivePointers(pointers);
   const hasActiveTouch = activePointers.some(pointer =>
     touches.some(({ id }) => id === pointer.id),
