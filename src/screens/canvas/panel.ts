@@ -1,13 +1,14 @@
 import type { ElementReference } from '../../diagram/scene';
-import { CENTER_ID, type MapState, type Point } from '../../domain/ecomap';
+import { CENTER_ID, type MapState } from '../../domain/ecomap';
+import type { AnnotationPlacement } from '../../domain/edits/annotationEdits';
 
 /** The one editor that is open over the canvas. */
 export type Panel =
   | { kind: 'node'; id: string; isNew?: boolean }
   | { kind: 'connectTarget'; id: string }
   | { kind: 'connection'; id: string }
-  /** A note exists only while it has text, so the panel keeps its position. */
-  | { kind: 'note'; id: string; position: Point }
+  /** A note exists only while it has text, so the panel keeps its placement. */
+  | { kind: 'note'; id: string; placement: AnnotationPlacement }
   | { kind: 'center' }
   | { kind: 'details' }
   | { kind: 'reviews' };
@@ -38,7 +39,7 @@ export function getElementPanel(
     return { kind, id };
   }
   const note = state.annotations.find(annotation => annotation.id === id);
-  return note ? { kind: 'note', id, position: { x: note.x, y: note.y } } : null;
+  return note ? { kind: 'note', id, placement: note } : null;
 }
 
 /** Returns false once undo or a deletion has removed the panel's system or connection. */

@@ -7,7 +7,7 @@ import {
 } from '../../domain/edits/annotationEdits';
 import { moveNode } from '../../domain/edits/nodeEdits';
 import { useCanvas } from './CanvasContext';
-import { getNewNotePosition } from './notePlacement';
+import { getNewNotePlacement } from './notePlacement';
 import { getElementPanel } from './panel';
 import type { CanvasSurfaceProps } from './surface/surfaceTypes';
 import { useConnectEndpoints } from './useConnectEndpoints';
@@ -35,7 +35,7 @@ export function useSurfaceHandlers(): SurfaceHandlers {
       openPanel({
         kind: 'note',
         id: createId(),
-        position: getNewNotePosition(scene, element, position),
+        placement: getNewNotePlacement(scene, element, position),
       });
     } else if (panel?.kind === 'connectTarget' && element?.kind === 'node') {
       connectEndpoints(panel.id, element.id);

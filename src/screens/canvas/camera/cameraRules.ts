@@ -42,7 +42,7 @@ export function getSelectionBounds(
   const element = layers[selection.kind].find(({ id }) => id === selection.id);
   return (
     element?.bounds ??
-    (panel?.kind === 'note' ? getNewNoteBounds(panel.position) : undefined)
+    (panel?.kind === 'note' ? getNewNoteBounds(panel.placement) : undefined)
   );
 }
 

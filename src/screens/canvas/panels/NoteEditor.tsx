@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
-import type { Ecomap, Point } from '../../../domain/ecomap';
+import type { Ecomap } from '../../../domain/ecomap';
 import {
   addTextAnnotation,
   deleteAnnotations,
   setAnnotationText,
+  type AnnotationPlacement,
 } from '../../../domain/edits/annotationEdits';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { useCanvas } from '../CanvasContext';
-import { getNewNotePlacement } from '../notePlacement';
 import { LiveTextField } from './LiveTextField';
 import { PanelContent } from './PanelContent';
 
 export function NoteEditor({
   id,
-  position,
+  placement,
 }: {
   id: string;
-  position: Point;
+  placement: AnnotationPlacement;
 }): ReactElement {
-  const { shownMap, scene, isReadOnly, applyEdit, closePanel } = useCanvas();
+  const { shownMap, isReadOnly, applyEdit, closePanel } = useCanvas();
   const note = shownMap.annotations.find(annotation => annotation.id === id);
   const [isNew] = useState(note === undefined);
 
@@ -29,7 +29,7 @@ export function NoteEditor({
     }
     return map.annotations.some(annotation => annotation.id === id)
       ? setAnnotationText(map, id, text)
-      : addTextAnnotation(map, id, text, getNewNotePlacement(scene, position));
+      : addTextAnnotation(map, id, text, placement);
   }
 
   function removeNote(): void {

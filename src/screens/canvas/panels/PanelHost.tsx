@@ -36,7 +36,7 @@ function PanelBody({ panel }: { panel: Panel }): ReactElement | undefined {
     case 'connectTarget':
       return <ConnectTargetList sourceId={panel.id} />;
     case 'note':
-      return <NoteEditor id={panel.id} position={panel.position} />;
+      return <NoteEditor id={panel.id} placement={panel.placement} />;
     case 'center':
       return <CenterEditor />;
     case 'details':
