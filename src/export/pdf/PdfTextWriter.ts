@@ -19,8 +19,8 @@ interface EmbeddedFont {
   glyphCodes: Map<number, string>;
 }
 
-/** A 14 pt label prints at about 480 dpi. */
-const IMAGE_PIXELS_PER_EM = 64;
+/** A 14 pt label prints at about 360 dpi. Embedding time grows with the square of this. */
+const IMAGE_PIXELS_PER_EM = 48;
 /** Room around a line's image, in em, for stacked marks and overhanging glyphs. */
 const IMAGE_EXTENTS = { side: 0.25, ascent: 1.375, descent: 0.75 };
 /** Emoji sequences and bidirectional controls, which only Skia lays out as the canvas does. */
@@ -162,6 +162,8 @@ export class PdfTextWriter {
         ),
     );
     const image = await this.page.doc.embedPng(png);
+    // Compresses it now, between progress reports, instead of in one long save().
+    await image.embed();
     const resourceName = this.page.node.newXObject('Image', image.ref);
     const { width, height } = getBoundsSize(bounds);
     const matrix = [width, 0, 0, height, bounds.left, -bounds.bottom];
