@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import {
   ARABIC_LABEL,
@@ -15,16 +14,15 @@ import {
   relaunchApp,
   test,
 } from './support/app';
+import {
+  chooseFormat,
+  getSheet,
+  getSwitch,
+  shareFile,
+} from './support/exportSheet';
+import { setDiskFull } from './support/library';
 
 const MAP = createFamilyMap();
-
-function getSheet(page) {
-  return page.getByRole('dialog', { name: 'Export' });
-}
-
-function getSwitch(page, name) {
-  return getSheet(page).getByRole('switch', { name });
-}
 
 async function openSheet(page, map = MAP, parameters = {}) {
   await launchCanvas(page, map, parameters);
@@ -34,22 +32,6 @@ async function openSheet(page, map = MAP, parameters = {}) {
     .waitFor();
 }
 
-function chooseFormat(page, name) {
-  return getSheet(page).getByRole('radio', { name }).tap();
-}
-
-/** Returns the file that the fake share sheet downloads. */
-async function shareFile(page, buttonName = /^Share /) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getSheet(page).getByRole('button', { name: buttonName }).tap(),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    bytes: await readFile(await download.path()),
-  };
-}
-
 /** Exports an SVG and opens it in a new tab, which does not have the app's fonts. */
 async function openExportedSvg(page) {
   await chooseFormat(page, 'SVG');
@@ -57,12 +39,6 @@ async function openExportedSvg(page) {
   const viewer = await page.context().newPage();
   await viewer.goto(`data:image/svg+xml;base64,${bytes.toString('base64')}`);
   return viewer;
-}
-
-function setDiskFull(page, isDiskFull) {
-  return page.evaluate(value => {
-    window.preview.services.fileSystem.isDiskFull = value;
-  }, isDiskFull);
 }
 
 test('acceptance check 8: an SVG with the legend opens in a browser and shows everything', async ({
