@@ -47,6 +47,7 @@ export const nativeModules = {
     'readText',
     'writeText',
     'syncFile',
+    'excludeFromBackup',
     'getModificationTime',
   ),
   KithmapRegion: createMethods('getRegionCode'),

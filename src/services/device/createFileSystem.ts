@@ -23,7 +23,7 @@ function getDirectories(): Pick<
 > {
   if (Platform.OS === 'ios') {
     // Files shows Documents. Unlike a subdirectory, the user cannot rename or
-    // replace it, so its backup exclusion covers every map.
+    // replace it.
     return {
       mapsDirectory: DocumentDirectoryPath,
       privateDirectory: `${LibraryDirectoryPath}/Application Support/Kithmap`,
@@ -80,6 +80,10 @@ export function createFileSystem(): FileSystem {
     appendFile: (path, text) => NativeLocalFiles.appendText(path, text),
     copyFile,
     async moveFile(sourcePath, destinationPath) {
+      // Apple advises against relying on the exclusion of Documents itself.
+      // Each map enters it by a move, which keeps the file's own attribute.
+      // A read-only file refuses the attribute, which must not block a save.
+      await NativeLocalFiles.excludeFromBackup(sourcePath).catch(() => {});
       // After a power loss, a rename can be on disk without the file's content.
       await NativeLocalFiles.syncFile(sourcePath);
       await moveFile(sourcePath, destinationPath);

@@ -11,6 +11,10 @@ const NAME = '100% #1? 家族.ecomap';
 const PATH = '/app/Documents/' + NAME;
 const fileSystem = createFileSystem();
 
+beforeEach(() => {
+  localFiles.excludeFromBackup.mockResolvedValue(undefined);
+});
+
 it.each([
   ['ios', '/app/Documents', '/app/Library/Application Support/Kithmap'],
   ['android', '/app/Documents/maps', '/app/Documents/private'],
@@ -30,6 +34,17 @@ it('excludes a directory from backup', async () => {
   expect(nativeFs.mkdir).toHaveBeenCalledWith('/app/Documents', {
     NSURLIsExcludedFromBackupKey: true,
   });
+});
+
+it('excludes a moved file from backup', async () => {
+  await fileSystem.moveFile('/a', PATH);
+  expect(localFiles.excludeFromBackup).toHaveBeenCalledWith('/a');
+});
+
+it('moves a file that refuses the backup exclusion', async () => {
+  localFiles.excludeFromBackup.mockRejectedValue(createNativeError('failed'));
+  await fileSystem.moveFile('/a', PATH);
+  expect(nativeFs.moveFile).toHaveBeenCalledWith('/a', PATH, {});
 });
 
 it("reports a file as its listing does, although Android's stat drops milliseconds", async () => {
