@@ -75,6 +75,16 @@ async function getProducts(): Promise<Product[]> {
   });
 }
 
+/** Both stores can answer a product request with an empty list instead of an error. */
+async function assertStoreReachable(): Promise<void> {
+  const storeProducts = await callStore(
+    NativeBilling.getProducts(Object.values(PRODUCT_IDS)),
+  );
+  if (storeProducts.length === 0) {
+    throw new BillingError('unreachable', 'The store returned no products.');
+  }
+}
+
 async function purchasePlan(id: PlanId): Promise<void> {
   const subscriptions = await callStore(NativeBilling.getSubscriptions());
   if (subscriptions.some(({ state }) => state === 'pending')) {
@@ -101,9 +111,8 @@ export function createBilling(clock: Clock): Billing {
     const subscriptions = await callStore(NativeBilling.getSubscriptions());
     const entitlement = createEntitlement(subscriptions, clock.getTime());
     if (entitlement.tier === 'none') {
-      // A store's offline cache misses a renewal, so 'none' is reported only
-      // if the store also answers a product request.
-      await callStore(NativeBilling.getProducts(Object.values(PRODUCT_IDS)));
+      // A store's offline cache misses a renewal.
+      await assertStoreReachable();
     }
     return entitlement;
   }

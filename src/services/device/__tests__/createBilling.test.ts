@@ -26,6 +26,10 @@ function setSubscriptions(...subscriptions) {
   store.getSubscriptions.mockResolvedValue(subscriptions);
 }
 
+beforeEach(() => {
+  store.getProducts.mockResolvedValue([createProduct('standard', '£4.99')]);
+});
+
 describe('getProducts', () => {
   it('lists Standard before Unlimited in any store order', async () => {
     store.getProducts.mockResolvedValue([
@@ -99,6 +103,14 @@ describe('getEntitlement', () => {
   it('does not report an ended plan from the offline cache', async () => {
     setSubscriptions();
     store.getProducts.mockRejectedValue(createNativeError('unreachable'));
+    await expect(billing.getEntitlement()).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+  });
+
+  it('does not report an ended plan if the store returns no products', async () => {
+    setSubscriptions();
+    store.getProducts.mockResolvedValue([]);
     await expect(billing.getEntitlement()).rejects.toMatchObject({
       code: 'unreachable',
     });
