@@ -39,6 +39,19 @@ async function loadAppStores(services: Services): Promise<AppStores> {
   return { graphics, library, settingsStore };
 }
 
+/**
+ * Android mounts App again when it recreates the activity, while the earlier
+ * library may still be saving. Two libraries must never share the files.
+ */
+const storesByServices = new WeakMap<Services, AppStores>();
+
+async function getAppStores(services: Services): Promise<AppStores> {
+  const stores =
+    storesByServices.get(services) ?? (await loadAppStores(services));
+  storesByServices.set(services, stores);
+  return stores;
+}
+
 /** Renders its children once the fonts and settings are loaded. */
 export function AppStateProvider({
   children,
@@ -49,7 +62,7 @@ export function AppStateProvider({
   >();
 
   useEffect(() => {
-    loadAppStores(services).then(
+    getAppStores(services).then(
       stores => setResult({ stores }),
       error => setResult({ error }),
     );
