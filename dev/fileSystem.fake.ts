@@ -46,7 +46,7 @@ export class FakeFileSystem implements FileSystem {
   readonly mapsDirectory = '/documents';
   readonly privateDirectory = '/private';
   readonly cacheDirectory = '/cache';
-  /** While set, a write stores half of its bytes and rejects. */
+  /** While set, a write stores half of its bytes and rejects, and no directory can be created. */
   isDiskFull = false;
   /** Runs in each state that a crash could leave, including a half-written file. */
   onChange?: (changedPaths: string[]) => void;
@@ -121,6 +121,9 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async makeDirectory(path: string): Promise<void> {
+    if (this.isDiskFull && !this.findEntry(path)) {
+      throw new Error(`ENOSPC: ${path}`);
+    }
     this.createDirectories(path);
   }
 

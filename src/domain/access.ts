@@ -13,7 +13,7 @@ export interface EntitlementCache {
 }
 
 export interface MapCounts {
-  /** Every file in the library, conflict copies included. */
+  /** Every file in the library, including conflict copies and those on an unavailable drive. */
   totalCount: number;
   conflictCopyCount: number;
   /** False after a failed listing, when the library may hold more files. */

@@ -1,9 +1,9 @@
+import { getShareDirectory } from '../services/shareDirectory';
 import type { OpenMaps } from './autosave/OpenMaps';
 import { compareRecords } from './catalog/MapRecord';
 import { discardPath, getTemporaryRoot } from './fileOperations';
 import type { StorageLocation } from './MapLibrary';
 import { indexRecord, needsIndexing } from './readMap';
-import { getShareRoot } from './ShareCopies';
 import type { StorageContext } from './StorageContext';
 import { TaskQueue } from './TaskQueue';
 import { transferMaps } from './transferMaps';
@@ -92,7 +92,7 @@ export class LibraryScanner {
     await fileSystem.makeDirectory(fileSystem.privateDirectory);
     await Promise.all([
       discardPath(fileSystem, getTemporaryRoot(fileSystem)),
-      discardPath(fileSystem, getShareRoot(fileSystem)),
+      discardPath(fileSystem, getShareDirectory(fileSystem)),
       mode.load(),
       catalog.loadIndex(),
       this.openMaps.listAbandonedLogs(),

@@ -18,6 +18,9 @@ export interface LibraryEntry {
   /** The centre label, members, system labels and case reference. */
   searchText: string;
   updatedAt: string;
+  /** True for both versions of a conflict. */
+  hasConflict: boolean;
+  /** True for the version whose file name has the conflict marker. */
   isConflictCopy: boolean;
   reviewCount: number;
   /** Changes whenever the thumbnail does. */
@@ -30,6 +33,8 @@ export interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
   /** Most recently updated first. */
   entries: LibraryEntry[];
+  /** How many maps entries omits because their drive is unavailable. */
+  unreachableCount: number;
   cloudStatus: CloudStatus;
   /** Set while maps move between storage locations. */
   transferProgress: { completedCount: number; totalCount: number } | null;

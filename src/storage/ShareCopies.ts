@@ -2,23 +2,19 @@ import { getCalendarDate } from '../domain/dates';
 import type { Ecomap } from '../domain/ecomap';
 import { getBaseName } from '../domain/fileName';
 import { MapFileError } from '../domain/MapFileError';
-import type { FileSystem } from '../services/FileSystem';
+import { getShareDirectory } from '../services/shareDirectory';
 import { writeArchive } from './archive';
 import type { OpenMaps } from './autosave/OpenMaps';
 import {
   createUniqueDirectory,
   withTemporaryDirectory,
 } from './fileOperations';
-import { adaptFileName } from './files/mapFileNames';
+import { adaptFileName, createMapFileName } from './files/mapFileNames';
 import { readMap } from './readMap';
 import type { StorageContext } from './StorageContext';
 
 export interface ShareOptions {
   includeReviews: boolean;
-}
-
-export function getShareRoot(fileSystem: FileSystem): string {
-  return `${fileSystem.cacheDirectory}/shared-maps`;
 }
 
 /** Creates the copies that the share sheet reads, with any unsaved edits. Its methods run in the file queue. */
@@ -29,8 +25,11 @@ export class ShareCopies {
   ) {}
 
   async createShareCopy(key: string, options: ShareOptions): Promise<string> {
-    const { name } = this.context.catalog.getRecord(key).file;
-    const path = await this.createSharePath(adaptFileName(name, []));
+    const { file, summary } = this.context.catalog.getRecord(key);
+    // The Library shows the title, so the user has not seen what else file.name holds.
+    const path = await this.createSharePath(
+      summary ? createMapFileName(summary.title) : adaptFileName(file.name, []),
+    );
     await this.writeCopy(key, path, options);
     return path;
   }
@@ -38,8 +37,8 @@ export class ShareCopies {
   /** Rejects rather than omit a map that cannot be copied. */
   async createBackupArchive(): Promise<string> {
     const { archiver, catalog, clock, fileSystem } = this.context;
-    const { entries } = catalog.state.getValue();
-    if (entries.length < catalog.listRecords().length) {
+    const { entries, unreachableCount } = catalog.state.getValue();
+    if (unreachableCount > 0) {
       throw new MapFileError(
         "Some ecomaps are on your cloud drive, which can't be reached.",
       );
@@ -63,7 +62,7 @@ export class ShareCopies {
 
   private async createSharePath(fileName: string): Promise<string> {
     const { fileSystem } = this.context;
-    const root = getShareRoot(fileSystem);
+    const root = getShareDirectory(fileSystem);
     return `${await createUniqueDirectory(fileSystem, root)}/${fileName}`;
   }
 

@@ -1,3 +1,5 @@
+import { toByteArray } from 'base64-js';
+import { strFromU8, unzipSync } from 'fflate';
 import type { Ecomap } from '../domain/ecomap';
 import { countUtf8Bytes } from '../domain/fileName';
 import { LIMITS } from '../domain/limits';
@@ -8,6 +10,11 @@ import type { Services } from '../services/Services';
 import { parseCompleteJson, withTemporaryDirectory } from './fileOperations';
 
 export type ArchiveServices = Pick<Services, 'fileSystem' | 'archiver'>;
+
+interface EntryContent {
+  text: string;
+  byteCount: number;
+}
 
 const MAP_ENTRY_NAME = 'map.json';
 const THUMBNAIL_ENTRY_NAME = 'thumb.png';
@@ -55,7 +62,7 @@ function findMapEntry(entries: ArchiveEntry[]): ArchiveEntry {
   return candidates[0];
 }
 
-function parseMapJson(text: string, byteCount: number): Ecomap {
+function parseMapJson({ text, byteCount }: EntryContent): Ecomap {
   // Decoding turns each invalid byte into U+FFFD, which takes three bytes.
   if (text.includes('\ufffd') && countUtf8Bytes(text) > byteCount) {
     throw new MapFileError('Its text is not saved as UTF-8.');
@@ -68,23 +75,17 @@ function parseMapJson(text: string, byteCount: number): Ecomap {
 }
 
 /** Rejects with a MapFileError if the file is at fault, and with another error if the device is. */
-export async function readArchive(
+function extractEntry(
   path: string,
+  entry: ArchiveEntry,
   { fileSystem, archiver }: ArchiveServices,
-): Promise<Ecomap> {
-  assertArchiveSize((await fileSystem.getFileInfo(path)).byteCount);
-  const entry = findMapEntry(
-    await archiver.listEntries(path).catch(() => {
-      throw new MapFileError(DAMAGED_MESSAGE);
-    }),
-  );
-  assertMapSize(entry.byteCount);
+): Promise<EntryContent> {
   return withTemporaryDirectory(fileSystem, async directory => {
-    const mapPath = `${directory}/${entry.path}`;
+    const entryPath = `${directory}/${entry.path}`;
     let byteCount: number;
     try {
       await archiver.extractEntries(path, [entry.path], directory);
-      ({ byteCount } = await fileSystem.getFileInfo(mapPath));
+      ({ byteCount } = await fileSystem.getFileInfo(entryPath));
     } catch {
       // The native errors do not tell a damaged entry from a full disk. This write rejects on the latter.
       const filler = ' '.repeat(entry.byteCount + 1);
@@ -93,8 +94,48 @@ export async function readArchive(
     }
     // entry.byteCount is only what the header declares.
     assertMapSize(byteCount);
-    return parseMapJson(await fileSystem.readFile(mapPath, 'utf8'), byteCount);
+    return { text: await fileSystem.readFile(entryPath, 'utf8'), byteCount };
   });
+}
+
+/** Needs no free space, but is slower than extractEntry and verifies no checksum. */
+async function inflateEntryInMemory(
+  path: string,
+  entry: ArchiveEntry,
+  { fileSystem }: ArchiveServices,
+): Promise<EntryContent> {
+  const archiveBytes = toByteArray(await fileSystem.readFile(path, 'base64'));
+  try {
+    const [bytes] = Object.values(
+      unzipSync(archiveBytes, { filter: ({ name }) => name === entry.path }),
+    );
+    return { text: strFromU8(bytes), byteCount: bytes.length };
+  } catch {
+    throw new MapFileError(DAMAGED_MESSAGE);
+  }
+}
+
+/** Works on a full disk. Rejects with a MapFileError if the file is at fault. */
+export async function readArchive(
+  path: string,
+  services: ArchiveServices,
+): Promise<Ecomap> {
+  const { fileSystem, archiver } = services;
+  assertArchiveSize((await fileSystem.getFileInfo(path)).byteCount);
+  const entry = findMapEntry(
+    await archiver.listEntries(path).catch(() => {
+      throw new MapFileError(DAMAGED_MESSAGE);
+    }),
+  );
+  assertMapSize(entry.byteCount);
+  return parseMapJson(
+    await extractEntry(path, entry, services).catch(error => {
+      if (error instanceof MapFileError) {
+        throw error;
+      }
+      return inflateEntryInMemory(path, entry, services);
+    }),
+  );
 }
 
 /**

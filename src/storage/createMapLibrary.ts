@@ -4,22 +4,24 @@ import { hasEcomapExtension } from '../domain/fileName';
 import { MapFileError } from '../domain/MapFileError';
 import { parseEcomap } from '../domain/parseEcomap';
 import type { ReceivedFile } from '../services/FilePicker';
+import { getShareDirectory } from '../services/shareDirectory';
 import { readArchive } from './archive';
 import { OpenMaps } from './autosave/OpenMaps';
 import { deleteIndex } from './catalog/indexFile';
-import { duplicateEcomap } from './duplicateEcomap';
+import { assignNewId, duplicateEcomap } from './duplicateEcomap';
 import { discardPath } from './fileOperations';
 import { LibraryScanner } from './LibraryScanner';
 import type { MapLibrary } from './MapLibrary';
 import { createThumbnail, readMap } from './readMap';
 import { addMap, saveMap } from './saveMap';
-import { getShareRoot, ShareCopies } from './ShareCopies';
+import { ShareCopies } from './ShareCopies';
 import {
   createStorageContext,
   getTimestamp,
   type MapLibraryOptions,
 } from './StorageContext';
 import { TaskQueue } from './TaskQueue';
+import { deleteCloudOrigin } from './transferMaps';
 
 export function createMapLibrary(options: MapLibraryOptions): MapLibrary {
   const context = createStorageContext(options);
@@ -74,7 +76,13 @@ export function createMapLibrary(options: MapLibraryOptions): MapLibrary {
     }
   }
 
+  /** Renaming either version of a conflict makes it a separate map. */
   async function renameMap(key: string, title: string): Promise<void> {
+    const hasConflict = catalog.state
+      .getValue()
+      .entries.some(entry => entry.key === key && entry.hasConflict);
+    const applyTitle = (map: Ecomap): Ecomap =>
+      updateDetails(hasConflict ? assignNewId(map) : map, { title });
     const autosaver = await changeLibrary(async () => {
       const activeAutosaver = openMaps.findAutosaver(key);
       if (!activeAutosaver) {
@@ -84,7 +92,7 @@ export function createMapLibrary(options: MapLibraryOptions): MapLibrary {
           key,
           version,
           map: {
-            ...updateDetails(map, { title }),
+            ...applyTitle(map),
             updatedAt: getTimestamp(context),
           },
           isRenamed: true,
@@ -92,22 +100,24 @@ export function createMapLibrary(options: MapLibraryOptions): MapLibrary {
       }
       return activeAutosaver;
     });
-    autosaver?.recordEdit(updateDetails(autosaver.getMap(), { title }));
+    autosaver?.recordEdit(applyTitle(autosaver.getMap()));
     await autosaver?.flush();
   }
 
   /** Needs no free space, since deleting is how the user makes some. */
   async function deleteMap(key: string): Promise<void> {
-    const file = catalog.findRecord(key)?.file;
-    if (!file) {
+    const record = catalog.findRecord(key);
+    if (!record) {
       return;
     }
-    await files.deleteFile(file);
+    await files.deleteFile(record.file);
     catalog.deleteRecord(key);
+    await openMaps.discardEdits(key, record.file);
+    // An unreachable drive keeps its earlier version.
+    await deleteCloudOrigin(context, record).catch(() => undefined);
     catalog.publishState();
-    await openMaps.discardEdits(key, file);
     await thumbnails.deleteThumbnail(key);
-    await discardPath(fileSystem, getShareRoot(fileSystem));
+    await discardPath(fileSystem, getShareDirectory(fileSystem));
     if (!(await catalog.storeIndex())) {
       await deleteIndex(fileSystem);
     }

@@ -14,19 +14,26 @@ function setMapId<T extends MapState>(state: T, mapId: string): T {
   };
 }
 
-/** Returns an independent copy of map, with its reviews, created at timestamp. */
-export function duplicateEcomap(map: Ecomap, timestamp: string): Ecomap {
+/** Returns map under a new id, so that it is no longer a version of any other file. */
+export function assignNewId(map: Ecomap): Ecomap {
   const id = createId();
-  const maxLength = TEXT_LIMITS.title - COPY_SUFFIX.length;
   return {
     ...setMapId(map, id),
     id,
-    title: truncateText(map.title, maxLength).trimEnd() + COPY_SUFFIX,
-    createdAt: timestamp,
-    updatedAt: timestamp,
     reviews: map.reviews?.map(review => ({
       ...review,
       state: setMapId(review.state, id),
     })),
+  };
+}
+
+/** Returns an independent copy of map, with its reviews, created at timestamp. */
+export function duplicateEcomap(map: Ecomap, timestamp: string): Ecomap {
+  const maxLength = TEXT_LIMITS.title - COPY_SUFFIX.length;
+  return {
+    ...assignNewId(map),
+    title: truncateText(map.title, maxLength).trimEnd() + COPY_SUFFIX,
+    createdAt: timestamp,
+    updatedAt: timestamp,
   };
 }

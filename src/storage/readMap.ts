@@ -34,7 +34,7 @@ export function needsIndexing({ file, indexedRevision }: MapRecord): boolean {
 /** Updates the summary or the errorMessage of record. Only changed content is unzipped. */
 export async function indexRecord(
   context: StorageContext,
-  { key, file, summary }: MapRecord,
+  { key, file, summary, viewport }: MapRecord,
 ): Promise<void> {
   const { catalog, files, thumbnails } = context;
   const indexedRevision = file.revision;
@@ -49,7 +49,8 @@ export async function indexRecord(
       indexedRevision,
       summary: summarizeMap(map, version.hash),
       errorMessage: undefined,
-      viewport: undefined,
+      // Replaced content brings its own viewport.
+      viewport: summary ? undefined : viewport,
     });
   } catch (error) {
     catalog.updateRecord(

@@ -3,7 +3,11 @@ import type { Ecomap } from '../domain/ecomap';
 import { writeArchive } from './archive';
 import { summarizeMap } from './catalog/MapRecord';
 import { withTemporaryDirectory } from './fileOperations';
-import { adaptFileName, createMapFileName } from './files/mapFileNames';
+import {
+  adaptFileName,
+  createMapFileName,
+  omitFileName,
+} from './files/mapFileNames';
 import type { ArchiveContent, FileVersion } from './files/MapFiles';
 import type { StorageLocation } from './MapLibrary';
 import type { StorageContext } from './StorageContext';
@@ -79,7 +83,26 @@ async function storeArchive(
   return { key, version: { file: { ...file, byteCount }, hash } };
 }
 
-/** Returns the version that the file of target has now, following a rename or a move. */
+/** Returns undefined if the search fails too: saving to another target costs a conflict copy at worst. */
+export async function findTargetByContent(
+  { catalog, files, mode }: StorageContext,
+  content: ArchiveContent,
+): Promise<SaveTarget | undefined> {
+  const version = await files
+    .findVersionByContent(content, await mode.listReachableLocations())
+    .catch(() => undefined);
+  return (
+    version && {
+      key: catalog.findRecordOfFile(version.file)?.key ?? createId(),
+      version,
+    }
+  );
+}
+
+/**
+ * Returns the version that the file of key has now, following a rename or a
+ * move. An identical file that is listed under another key is the user's copy.
+ */
 export async function findTargetVersion(
   { catalog, files, mode }: StorageContext,
   { key, version }: SaveTarget,
@@ -94,6 +117,7 @@ export async function findTargetVersion(
     files.findVersionByContent(
       { hash: version.hash, byteCount: version.file.byteCount },
       await mode.listReachableLocations(),
+      candidate => (catalog.findRecordOfFile(candidate)?.key ?? key) === key,
     )
   );
 }
@@ -141,11 +165,12 @@ async function storeNextVersion(
     return storeConflictCopy(context, archive, location);
   }
   const names = isRenamed ? await context.files.listNames(location) : [];
-  const otherNames = names.filter(otherName => otherName !== name);
   return storeArchive(context, archive, {
     key,
     location,
-    name: isRenamed ? createMapFileName(archive.map.title, otherNames) : name,
+    name: isRenamed
+      ? createMapFileName(archive.map.title, omitFileName(names, name))
+      : name,
     supersededVersion: currentVersion,
   });
 }
@@ -169,6 +194,7 @@ async function keepOnDevice(
   catalog.updateRecord(key, { cloudOrigin });
   await catalog.storeIndex();
   events.emit('notice', 'keptOnDevice');
+  events.emit('refreshNeeded');
   return target;
 }
 

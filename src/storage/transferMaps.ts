@@ -1,30 +1,53 @@
 import type { MapRecord } from './catalog/MapRecord';
-import { adaptFileName } from './files/mapFileNames';
+import { adaptFileName, omitFileName } from './files/mapFileNames';
+import { isSameFile, type FileVersion } from './files/MapFiles';
 import type { StorageLocation } from './MapLibrary';
 import type { StorageContext } from './StorageContext';
 
-/** A file that was kept on the device replaces its cloud origin, unless that has changed too. */
+interface Move {
+  location: StorageLocation;
+  isConflictCopy: boolean;
+  /** The file in location that the moved file replaces. */
+  replacedVersion?: FileVersion;
+}
+
+/** Deletes the cloud version that record supersedes. Returns false, and keeps it, if it has changed. */
+export async function deleteCloudOrigin(
+  { catalog, files }: StorageContext,
+  { cloudOrigin }: MapRecord,
+): Promise<boolean> {
+  if (
+    !cloudOrigin ||
+    (await files.findCurrentVersion(cloudOrigin.file))?.hash !==
+      cloudOrigin.hash
+  ) {
+    return false;
+  }
+  await files.deleteFile(cloudOrigin.file);
+  const originRecord = catalog.findRecordOfFile(cloudOrigin.file);
+  if (originRecord) {
+    catalog.deleteRecord(originRecord.key);
+  }
+  return true;
+}
+
 async function moveFile(
-  { catalog, files, fileSystem, writer }: StorageContext,
-  { key, file, summary, cloudOrigin }: MapRecord,
-  location: StorageLocation,
+  { catalog, events, files, fileSystem, writer }: StorageContext,
+  { key, file, summary }: MapRecord,
+  { location, isConflictCopy, replacedVersion }: Move,
 ): Promise<void> {
-  const origin =
-    cloudOrigin && (await files.findCurrentVersion(cloudOrigin.file));
   await files.withFilePath(file, async sourcePath => {
     const hash = await fileSystem.hashFile(sourcePath);
-    const isConflictCopy =
-      origin !== undefined && ![cloudOrigin?.hash, hash].includes(origin.hash);
-    const replacedOrigin = isConflictCopy ? undefined : origin;
-    const names = (await files.listNames(location)).filter(
-      name => name !== replacedOrigin?.file.name,
-    );
-    const supersededVersions = [{ file, hash }].concat(replacedOrigin ?? []);
+    const names = await files.listNames(location);
+    const otherNames = replacedVersion
+      ? omitFileName(names, replacedVersion.file.name)
+      : names;
+    const supersededVersions = [{ file, hash }].concat(replacedVersion ?? []);
     const movedFile = await writer.writeFile({
       sourcePath,
       hash,
       location,
-      name: adaptFileName(file.name, names, isConflictCopy),
+      name: adaptFileName(file.name, otherNames, isConflictCopy),
       supersededVersions,
     });
     catalog.registerFile(
@@ -37,6 +60,56 @@ async function moveFile(
       cloudOrigin: undefined,
     });
   });
+  if (isConflictCopy) {
+    events.emit('notice', 'conflictCopyCreated');
+  }
+}
+
+/** A file that was kept on the device replaces its cloud origin, unless that has changed too. */
+async function moveToCloud(
+  context: StorageContext,
+  record: MapRecord,
+): Promise<void> {
+  const { files } = context;
+  const { file, cloudOrigin } = record;
+  const origin =
+    cloudOrigin && (await files.findCurrentVersion(cloudOrigin.file));
+  const isConflictCopy =
+    origin !== undefined &&
+    ![cloudOrigin?.hash, await files.hashFile(file)].includes(origin.hash);
+  await moveFile(context, record, {
+    location: 'cloud',
+    isConflictCopy,
+    replacedVersion: isConflictCopy ? undefined : origin,
+  });
+}
+
+/** The origin of a file that was kept on the device is deleted, or becomes a conflict copy if it has changed. */
+async function moveToDevice(
+  context: StorageContext,
+  record: MapRecord,
+): Promise<void> {
+  const { catalog } = context;
+  const keptRecord = catalog
+    .listRecords()
+    .find(
+      ({ cloudOrigin }) =>
+        cloudOrigin && isSameFile(cloudOrigin.file, record.file),
+    );
+  if (!keptRecord) {
+    await moveFile(context, record, {
+      location: 'local',
+      isConflictCopy: false,
+    });
+    return;
+  }
+  if (!(await deleteCloudOrigin(context, keptRecord))) {
+    await moveFile(context, record, {
+      location: 'local',
+      isConflictCopy: true,
+    });
+  }
+  catalog.updateRecord(keptRecord.key, { cloudOrigin: undefined });
 }
 
 /**
@@ -46,6 +119,7 @@ async function moveFile(
 export async function transferMaps(context: StorageContext): Promise<void> {
   const { catalog, fileQueue, mode } = context;
   const location = mode.getTargetLocation();
+  const moveRecord = location === 'cloud' ? moveToCloud : moveToDevice;
   const misplacedRecords = catalog
     .listRecords()
     .filter(({ file }) => file.location !== location);
@@ -58,7 +132,7 @@ export async function transferMaps(context: StorageContext): Promise<void> {
       .runTask(async () => {
         const record = catalog.findRecord(key);
         if (record && record.file.location !== location) {
-          await moveFile(context, record, location);
+          await moveRecord(context, record);
         }
       })
       .catch(error => errors.push(error));

@@ -1,10 +1,12 @@
 /** @jest-environment node */
 import {
+  createTitledMap,
   getNotes,
   LOCAL_PATH,
   openFamilyMap,
   setNotes,
 } from '../../../dev/testing/storageScenarios';
+import { TestDevice, zipMap } from '../../../dev/testing/TestDevice';
 import { updateDetails } from '../../domain/edits/mapEdits';
 import { LIMITS } from '../../domain/limits';
 import { RETRY_DELAY_MS } from '../autosave/Autosaver';
@@ -117,6 +119,20 @@ describe('viewing', () => {
     session.recordViewport({ x: 50, y: 60, zoom: 2 });
     await session.close();
     const { initialMap } = await (await device.relaunch()).library.openMap(key);
+    expect(initialMap.viewport).toEqual({ x: 50, y: 60, zoom: 2 });
+  });
+
+  test('keeps the viewport of a map that is opened before it is indexed', async () => {
+    const device = new TestDevice();
+    device.fileSystem.writeBytes(LOCAL_PATH, zipMap(createTitledMap('A')));
+    // The first library call lists the files without reading them.
+    await device.library.createBackupArchive();
+    const [{ key }] = device.listEntries();
+    const session = await device.library.openMap(key);
+    session.recordViewport({ x: 50, y: 60, zoom: 2 });
+    await session.close();
+    await device.library.refresh();
+    const { initialMap } = await device.library.openMap(key);
     expect(initialMap.viewport).toEqual({ x: 50, y: 60, zoom: 2 });
   });
 

@@ -106,6 +106,27 @@ describe('switching storage', () => {
     expect(device.listFiles('/documents')).toEqual(['/documents/A.ecomap']);
   });
 
+  test.each([
+    ['decomposes', name => name.normalize('NFD')],
+    ['changes', name => name.replace('.ecomap', ' (1).ecomap')],
+  ])(
+    'deletes the source although the drive %s the name',
+    async (_verb, changeName) => {
+      const device = await launchDevice();
+      await device.library.createMap(createTitledMap('García'));
+      const { cloudDrive } = device;
+      const createDocument = cloudDrive.createDocument.bind(cloudDrive);
+      jest
+        .spyOn(cloudDrive, 'createDocument')
+        .mockImplementationOnce((name, path) =>
+          createDocument(changeName(name), path),
+        );
+      await device.library.switchStorage('cloud');
+      await device.library.refresh();
+      expect(device.readStoredMaps()).toHaveLength(1);
+    },
+  );
+
   test('moves nothing if the setting cannot be stored', async () => {
     const device = await launchWithMaps();
     device.keyValueStore.setItem = () => Promise.reject(new Error('ENOSPC'));
@@ -176,6 +197,16 @@ describe('the cloud listing', () => {
     expect(device.listEntries()).toMatchObject([
       { status: 'ready', title: 'Client' },
     ]);
+  });
+
+  test('counts the maps of an unavailable drive without showing them', async () => {
+    const device = await launchWithMaps('cloud');
+    device.cloudDrive.setStatus('unavailable');
+    await device.library.refresh();
+    expect(device.library.state.getValue()).toMatchObject({
+      entries: [],
+      unreachableCount: 2,
+    });
   });
 
   test('keeps the known maps when it fails', async () => {

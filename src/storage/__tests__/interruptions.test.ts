@@ -7,10 +7,15 @@ import {
   LOCAL_PATH,
   LOCATIONS,
   logEdit,
+  MAP_PATHS,
   openFamilyMap,
   setNotes,
 } from '../../../dev/testing/storageScenarios';
-import { launchDevice, TestDevice } from '../../../dev/testing/TestDevice';
+import {
+  launchDevice,
+  TestDevice,
+  zipMap,
+} from '../../../dev/testing/TestDevice';
 import { updateDetails } from '../../domain/edits/mapEdits';
 
 beforeEach(() => jest.useFakeTimers());
@@ -112,6 +117,25 @@ describe.each(LOCATIONS)(
           { location: storage },
         ]);
       });
+    });
+
+    test('of a recovery that finds a conflict keeps each version once', async () => {
+      const { device, session, map } = await openFamilyMap(location);
+      await logEdit(session, setNotes(map, 'mine'));
+      device.fileSystem.writeBytes(
+        MAP_PATHS[location],
+        zipMap(setNotes(map, 'theirs')),
+      );
+      const recoveringDevice = new TestDevice(device.captureState());
+      const states = await recoveringDevice.captureCrashStates(() =>
+        recoveringDevice.launch(),
+      );
+      await checkEachLaunch(states, nextDevice =>
+        expect(nextDevice.readStoredMaps().map(getNotes)).toEqual([
+          'mine',
+          'theirs',
+        ]),
+      );
     });
 
     test('of the recovery itself keeps one map, with the edit', async () => {

@@ -109,11 +109,11 @@ describe('the listing', () => {
     expect(device.library.state.getValue().status).toBe('failed');
   });
 
-  test('does not call a file damaged because the disk is full', async () => {
-    const device = new TestDevice();
-    addFiles(device, 1);
+  test('does not call a cloud file damaged because the disk is full', async () => {
+    const device = await launchDevice('cloud');
     device.fileSystem.isDiskFull = true;
-    await device.launch();
+    device.cloudDrive.receiveDocument('A.ecomap', zipMap(createTitledMap('A')));
+    await device.library.refresh();
     expect(device.listEntries()[0].errorMessage).toContain('free space');
     device.fileSystem.isDiskFull = false;
     await device.library.refresh();

@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import { strToU8 } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 import {
   createTitledMap,
   openFamilyMap,
@@ -13,7 +13,8 @@ import {
   zipFiles,
 } from '../../../dev/testing/TestDevice';
 import { deleteNode } from '../../domain/edits/nodeEdits';
-import { startReview } from '../../domain/edits/reviewEdits';
+import { deleteReview, startReview } from '../../domain/edits/reviewEdits';
+import { saveExport } from '../../export/exportFiles';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -24,6 +25,21 @@ describe('renaming', () => {
     await device.library.renameMap(key, 'ALVAREZ FAMILY');
     expect(device.listFiles('/documents')).toEqual([
       '/documents/ALVAREZ FAMILY.ecomap',
+    ]);
+  });
+
+  test('adds no number to a name that is listed in decomposed form', async () => {
+    const device = await launchDevice();
+    const key = await device.library.createMap(createTitledMap('García'));
+    const bytes = device.fileSystem.readBytes('/documents/García.ecomap');
+    await device.fileSystem.deletePath('/documents/García.ecomap');
+    device.fileSystem.writeBytes(
+      '/documents/García.ecomap'.normalize('NFD'),
+      bytes,
+    );
+    await device.library.renameMap(key, 'GARCÍA');
+    expect(device.listFiles('/documents')).toEqual([
+      '/documents/GARCÍA.ecomap',
     ]);
   });
 
@@ -67,6 +83,10 @@ test.each([false, true])(
     session.recordEdit(setNotes(map, 'edited'));
     await device.library.createShareCopy(key, { includeReviews: true });
     await device.library.createBackupArchive();
+    await saveExport(device.fileSystem, 'Alvarez family.svg', {
+      content: '<svg/>',
+      encoding: 'utf8',
+    });
     device.fileSystem.isDiskFull = isDiskFull;
     await device.library.deleteMap(key);
     await jest.runAllTimersAsync();
@@ -78,6 +98,23 @@ test.each([false, true])(
     expect(contents).toEqual(isDiskFull ? [] : ['{"version":1,"records":[]}']);
   },
 );
+
+test('a deleted review is in no file once its map is closed', async () => {
+  const { device, session, map } = await openFamilyMap();
+  const reviewedMap = deleteNode(
+    startReview(map, 'review', '2027-06-01'),
+    'carmen',
+  );
+  session.recordEdit(reviewedMap);
+  await session.flush();
+  session.recordEdit(deleteReview(reviewedMap, 'review'));
+  await session.close();
+  const contents = device.listFiles('').map(path => {
+    const bytes = device.fileSystem.readBytes(path);
+    return path.endsWith('.ecomap') ? unzipFiles(bytes) : strFromU8(bytes);
+  });
+  expect(JSON.stringify(contents)).not.toMatch(/carmen/i);
+});
 
 describe('sharing', () => {
   async function launchWithReview() {

@@ -1,17 +1,21 @@
-import { createId } from '../../domain/createId';
 import type { Ecomap, Viewport } from '../../domain/ecomap';
 import { normalizeCoordinate } from '../../domain/edits/entities';
 import { LIMITS } from '../../domain/limits';
 import { MapFileError } from '../../domain/MapFileError';
 import { ObservableValue } from '../../domain/ObservableValue';
 import type { SaveStatus } from '../MapLibrary';
-import { findTargetVersion, saveMap, type SaveTarget } from '../saveMap';
+import {
+  findTargetByContent,
+  findTargetVersion,
+  saveMap,
+  type SaveTarget,
+} from '../saveMap';
 import { getTimestamp, type StorageContext } from '../StorageContext';
 import type { Draft, Snapshot } from './Draft';
 import { diffFields } from './mapPatch';
 import { isValidSuccessor } from './validateChanges';
 
-export const SAVE_DELAY_MS = 1000;
+const SAVE_DELAY_MS = 1000;
 export const RETRY_DELAY_MS = 3000;
 
 function hasChanges(previous: Ecomap, next: Ecomap): boolean {
@@ -176,25 +180,26 @@ export class Autosaver {
 
   /** Adopts the file of an interrupted save, which would otherwise look like another device's version. */
   private async confirmAttempt(): Promise<void> {
-    const { catalog, files, mode, writer } = this.context;
-    const { attempt } = this.draft;
+    const { catalog, events, writer } = this.context;
+    const { attempt, target: previousTarget } = this.draft;
     if (!attempt) {
       return;
     }
     await writer.settleInterruptedWrites();
-    // If the search fails, saving again costs a conflict copy at worst.
-    const version = await files
-      .findVersionByContent(
-        attempt.content,
-        await mode.listReachableLocations(),
-      )
-      .catch(() => undefined);
+    const target = await findTargetByContent(this.context, attempt.content);
     this.draft.attempt = undefined;
-    if (version) {
-      const key = catalog.findRecordOfFile(version.file)?.key ?? createId();
-      await this.completeSave({ key, version }, attempt);
-      this.context.events.emit('refreshNeeded');
+    if (!target) {
+      return;
     }
+    const wasKeptOnDevice =
+      previousTarget.version.file.location === 'cloud' &&
+      target.version.file.location === 'local';
+    if (wasKeptOnDevice) {
+      catalog.updateRecord(target.key, { cloudOrigin: previousTarget.version });
+      await catalog.storeIndex();
+    }
+    await this.completeSave(target, attempt);
+    events.emit('refreshNeeded');
   }
 
   /** When an edited map closes, detects another version that has overwritten its saved edits. */

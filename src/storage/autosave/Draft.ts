@@ -1,10 +1,15 @@
 import { createId } from '../../domain/createId';
 import type { Ecomap } from '../../domain/ecomap';
+import { MapFileError } from '../../domain/MapFileError';
 import { readArchive } from '../archive';
-import { createUniqueDirectory, discardPath } from '../fileOperations';
-import type { ArchiveContent, FileVersion } from '../files/MapFiles';
-import { assertReadable } from '../readMap';
-import type { SaveTarget } from '../saveMap';
+import { discardPath } from '../fileOperations';
+import type {
+  ArchiveContent,
+  FileVersion,
+  StoredFile,
+} from '../files/MapFiles';
+import { assertReadable, readMap } from '../readMap';
+import { findTargetByContent, type SaveTarget } from '../saveMap';
 import type { StorageContext } from '../StorageContext';
 import { applyMapPatch } from './mapPatch';
 import {
@@ -34,40 +39,70 @@ export interface Draft {
   attempt?: Snapshot & { content: ArchiveContent };
 }
 
-/** Reads the file of key from a private copy, which becomes the base of the log. */
-export async function openDraft(
+/** Reads file from a copy in directory, which becomes the base of the log. Returns undefined if the device fails, as on a full disk. */
+async function readMapFromCopy(
   context: StorageContext,
-  key: string,
-): Promise<Draft> {
-  const { catalog, files, fileSystem } = context;
-  const { file } = catalog.getRecord(key);
-  assertReadable(file);
-  const directory = await createUniqueDirectory(
-    fileSystem,
-    getLogRoot(fileSystem),
-  );
+  file: StoredFile,
+  directory: string,
+): Promise<{ map: Ecomap; version: FileVersion } | undefined> {
+  const { files, fileSystem } = context;
   const basePath = getBasePath(directory);
   try {
+    await fileSystem.makeDirectory(directory);
     await files.copyToPath(file, basePath);
     const map = await readArchive(basePath, context);
     const { byteCount } = await fileSystem.getFileInfo(basePath);
     const hash = await fileSystem.hashFile(basePath);
-    const version = { file: { ...file, byteCount }, hash };
-    const snapshot = { map, editCount: 0 };
-    return {
-      log: new RecoveryLog(fileSystem, directory, map, {
-        kind: 'saved',
-        editCount: 0,
-        version,
-      }),
-      target: { key, version },
-      latest: snapshot,
-      saved: snapshot,
-    };
+    return { map, version: { file: { ...file, byteCount }, hash } };
   } catch (error) {
     await discardPath(fileSystem, directory);
-    throw error;
+    if (error instanceof MapFileError) {
+      throw error;
+    }
+    return undefined;
   }
+}
+
+export async function openDraft(
+  context: StorageContext,
+  key: string,
+): Promise<Draft> {
+  const { catalog, fileSystem } = context;
+  const { file } = catalog.getRecord(key);
+  assertReadable(file);
+  const directory = `${getLogRoot(fileSystem)}/${createId()}`;
+  const copy = await readMapFromCopy(context, file, directory);
+  const { map, version } = copy ?? (await readMap(context, file));
+  const snapshot = { map, editCount: 0 };
+  const baseRecords: LogRecord[] = copy ? [] : [{ kind: 'base', ...snapshot }];
+  return {
+    log: new RecoveryLog(fileSystem, directory, map, [
+      ...baseRecords,
+      { kind: 'saved', editCount: 0, version },
+    ]),
+    target: { key, version },
+    latest: snapshot,
+    saved: snapshot,
+  };
+}
+
+/** Follows a file that was renamed or moved after version was logged. */
+async function findRecoveryTarget(
+  context: StorageContext,
+  version: FileVersion,
+): Promise<SaveTarget> {
+  const { file, hash } = version;
+  const record = context.catalog.findRecordOfFile(file);
+  if (record) {
+    return { key: record.key, version };
+  }
+  const content = { hash, byteCount: file.byteCount };
+  return (
+    (await findTargetByContent(context, content)) ?? {
+      key: createId(),
+      version,
+    }
+  );
 }
 
 /** Returns the last record of the kind "saved", with its index in records. */
@@ -84,7 +119,7 @@ export async function recoverDraft(
   context: StorageContext,
   directory: string,
 ): Promise<Draft | undefined> {
-  const { catalog, fileSystem } = context;
+  const { fileSystem } = context;
   const records = await readLog(fileSystem, directory);
   const lastSave = findLastSave(records);
   const edits = records.filter(record => record.kind === 'edit');
@@ -95,7 +130,9 @@ export async function recoverDraft(
     await deleteLog(fileSystem, directory);
     return undefined;
   }
-  const baseMap = await readArchive(getBasePath(directory), context);
+  const baseMap =
+    records.find(record => record.kind === 'base')?.map ??
+    (await readArchive(getBasePath(directory), context));
   // Newest first.
   const snapshots: Snapshot[] = [{ map: baseMap, editCount: 0 }];
   for (const { patch, editCount } of edits) {
@@ -119,13 +156,9 @@ export async function recoverDraft(
     // An attempt can be ahead of the log if the appends of its edits failed.
     .filter(({ editCount }) => editCount <= snapshots[0].editCount)
     .pop();
-  const { version } = lastSave;
   return {
     log: new RecoveryLog(fileSystem, directory, snapshots[0].map),
-    target: {
-      key: catalog.findRecordOfFile(version.file)?.key ?? createId(),
-      version,
-    },
+    target: await findRecoveryTarget(context, lastSave.version),
     latest: { ...snapshots[0], map: validSnapshot?.map ?? baseMap },
     saved: findSnapshot(lastSave.editCount),
     attempt: attempt && {

@@ -1,6 +1,6 @@
 import { MapFileError } from '../../domain/MapFileError';
 import { listPaths } from '../fileOperations';
-import { getFileKey, type StoredFile } from '../files/MapFiles';
+import { isSameFile, type StoredFile } from '../files/MapFiles';
 import type { MapSession } from '../MapLibrary';
 import type { StorageContext } from '../StorageContext';
 import { Autosaver } from './Autosaver';
@@ -22,7 +22,7 @@ export class OpenMaps {
     }
   }
 
-  /** Replays the abandoned logs and starts to save them. One that fails, as on a full disk, stays for the next call. */
+  /** Replays the abandoned logs and starts to save them. One that cannot be read stays for the next call. */
   async recoverLogs(): Promise<void> {
     for (const directory of [...this.abandonedDirectories]) {
       try {
@@ -32,7 +32,7 @@ export class OpenMaps {
           this.addAutosaver(draft).flush();
         }
       } catch (error) {
-        // Free space would not repair a damaged base.
+        // A retry would not repair a damaged base.
         if (!(error instanceof MapFileError)) {
           this.context.events.emit('notice', 'saveFailed');
         }
@@ -75,7 +75,7 @@ export class OpenMaps {
     await this.findAutosaver(key)?.discard();
     for (const directory of [...this.abandonedDirectories]) {
       const lastSave = findLastSave(await readLog(fileSystem, directory));
-      if (lastSave && getFileKey(lastSave.version.file) === getFileKey(file)) {
+      if (lastSave && isSameFile(lastSave.version.file, file)) {
         await deleteLog(fileSystem, directory);
         this.abandonedDirectories.delete(directory);
       }

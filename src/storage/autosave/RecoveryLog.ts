@@ -6,7 +6,10 @@ import { TaskQueue } from '../TaskQueue';
 import { diffMaps, type MapPatch } from './mapPatch';
 
 /** editCount is the number of edits, since the map was opened, that the record covers. */
-export type LogRecord = { editCount: number } & (
+export type LogRecord = {
+  editCount: number;
+} /** Replaces the base archive if there was no space to copy it. */ & (
+  | { kind: 'base'; map: Ecomap }
   | { kind: 'edit'; patch: MapPatch }
   /** A save is about to write this content. */
   | { kind: 'attempt'; content: ArchiveContent }
@@ -54,12 +57,12 @@ export class RecoveryLog {
   private readonly queue = new TaskQueue();
   private isDeleted = false;
 
-  /** savedRecord is written ahead of the next record, so an unedited map writes no log. */
+  /** leadingRecords are written ahead of the next record, so an unedited map writes no log. */
   constructor(
     private readonly fileSystem: FileSystem,
     private readonly directory: string,
     private loggedMap: Ecomap,
-    private savedRecord?: LogRecord,
+    private leadingRecords: LogRecord[] = [],
   ) {}
 
   /** Each patch extends the last complete one, so a failed append leaves no gap. */
@@ -83,7 +86,7 @@ export class RecoveryLog {
 
   async appendSaved(version: FileVersion, editCount: number): Promise<void> {
     await this.queue.runTask(() => {
-      this.savedRecord = { kind: 'saved', editCount, version };
+      this.leadingRecords.push({ kind: 'saved', editCount, version });
       return this.writeRecord();
     });
   }
@@ -101,12 +104,15 @@ export class RecoveryLog {
       return false;
     }
     // The leading line break ends whatever a failed append left.
-    const text = [this.savedRecord, record]
+    const text = [...this.leadingRecords, record]
       .map(item => (item ? `\n${JSON.stringify(item)}` : ''))
       .join('');
     try {
+      if (this.leadingRecords[0]?.kind === 'base') {
+        await this.fileSystem.makeDirectory(this.directory);
+      }
       await this.fileSystem.appendFile(getLogPath(this.directory), text);
-      this.savedRecord = undefined;
+      this.leadingRecords = [];
       return true;
     } catch {
       return false;

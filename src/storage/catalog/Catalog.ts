@@ -3,11 +3,11 @@ import { MapFileError } from '../../domain/MapFileError';
 import { ObservableValue } from '../../domain/ObservableValue';
 import type { Clock } from '../../services/Clock';
 import type { FileSystem } from '../../services/FileSystem';
-import { getFileKey, type StoredFile } from '../files/MapFiles';
+import { getFileKey, isSameFile, type StoredFile } from '../files/MapFiles';
 import type { LibraryState, StorageLocation } from '../MapLibrary';
 import { readIndex, writeIndex } from './indexFile';
 import { createLibraryEntries } from './libraryEntries';
-import type { MapRecord } from './MapRecord';
+import { omitSupersededRecords, type MapRecord } from './MapRecord';
 
 function isUnchanged(first: StoredFile, second: StoredFile): boolean {
   return (
@@ -22,6 +22,7 @@ export class Catalog {
   readonly state = new ObservableValue<LibraryState>({
     status: 'loading',
     entries: [],
+    unreachableCount: 0,
     cloudStatus: 'unavailable',
     transferProgress: null,
   });
@@ -58,11 +59,16 @@ export class Catalog {
   /** Publishes the records with changes. Those of an unavailable drive are kept but not shown. */
   publishState(changes: Partial<LibraryState> = {}): void {
     const state = { ...this.state.getValue(), ...changes };
-    const records = this.listRecords().filter(
+    const records = omitSupersededRecords(this.listRecords());
+    const reachableRecords = records.filter(
       ({ file }) =>
         file.location === 'local' || state.cloudStatus === 'available',
     );
-    this.state.setValue({ ...state, entries: createLibraryEntries(records) });
+    this.state.setValue({
+      ...state,
+      entries: createLibraryEntries(reachableRecords),
+      unreachableCount: records.length - reachableRecords.length,
+    });
   }
 
   listRecords(): MapRecord[] {
@@ -74,10 +80,7 @@ export class Catalog {
   }
 
   findRecordOfFile(file: StoredFile): MapRecord | undefined {
-    return this.listRecords().find(
-      record =>
-        record.file.id === file.id && record.file.location === file.location,
-    );
+    return this.listRecords().find(record => isSameFile(record.file, file));
   }
 
   getRecord(key: string): MapRecord {

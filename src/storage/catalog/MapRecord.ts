@@ -1,6 +1,10 @@
 import moment from 'moment';
 import type { Ecomap, Viewport } from '../../domain/ecomap';
-import type { FileVersion, StoredFile } from '../files/MapFiles';
+import {
+  isSameFile,
+  type FileVersion,
+  type StoredFile,
+} from '../files/MapFiles';
 
 export interface MapSummary {
   mapId: string;
@@ -44,6 +48,19 @@ export function summarizeMap(map: Ecomap, hash: string): MapSummary {
     reviewCount: map.reviews?.length ?? 0,
     hash,
   };
+}
+
+/** Omits each cloud file that a file on the device supersedes, unless it is known to have changed. */
+export function omitSupersededRecords(records: MapRecord[]): MapRecord[] {
+  const origins = records.flatMap(({ cloudOrigin }) => cloudOrigin ?? []);
+  return records.filter(
+    ({ file, summary, errorMessage }) =>
+      !origins.some(
+        origin =>
+          isSameFile(origin.file, file) &&
+          (summary ? summary.hash === origin.hash : !errorMessage),
+      ),
+  );
 }
 
 export function getUpdatedAt(record: MapRecord): string {

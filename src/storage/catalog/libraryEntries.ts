@@ -1,5 +1,9 @@
-import { getBaseName } from '../../domain/fileName';
-import { CONFLICT_SUFFIX, hasConflictMarker } from '../files/mapFileNames';
+import { getBaseName, getFileNameKey } from '../../domain/fileName';
+import {
+  CONFLICT_SUFFIX,
+  hasConflictMarker,
+  removeConflictMarker,
+} from '../files/mapFileNames';
 import type { LibraryEntry } from '../MapLibrary';
 import { compareRecords, getUpdatedAt, type MapRecord } from './MapRecord';
 
@@ -21,18 +25,17 @@ function createEntry(record: MapRecord): LibraryEntry {
   const status = getStatus(record);
   const title =
     status === 'ready' && summary ? summary.title : getBaseName(file.name);
-  const isConflictCopy = hasConflictMarker(file.name, summary?.title ?? '');
   return {
     key,
     fileName: file.name,
     location: file.location,
     status,
-    title:
-      status === 'ready' && isConflictCopy ? title + CONFLICT_SUFFIX : title,
+    title,
     unmarkedTitle: title,
     searchText: summary?.searchText ?? '',
     updatedAt: getUpdatedAt(record),
-    isConflictCopy,
+    hasConflict: false,
+    isConflictCopy: false,
     reviewCount: summary?.reviewCount ?? 0,
     contentVersion: summary?.hash ?? '',
     errorMessage: status === 'unreadable' ? record.errorMessage : undefined,
@@ -45,21 +48,38 @@ function getEntry(record: MapRecord): LibraryEntry {
   return entry;
 }
 
-/** While a map has a conflict copy, the original's title has the marker too. */
-export function createLibraryEntries(records: MapRecord[]): LibraryEntry[] {
-  const conflictedMapIds = new Set(
-    records
-      .filter(record => getEntry(record).isConflictCopy)
-      .map(record => record.summary?.mapId),
+function isSameMap(first: MapRecord, second: MapRecord): boolean {
+  return !!first.summary && first.summary.mapId === second.summary?.mapId;
+}
+
+/** A marked file is a conflict copy only while the other version exists: the same map, or the file of its unmarked name. */
+function isConflictCopy(record: MapRecord, records: MapRecord[]): boolean {
+  const { file, summary } = record;
+  if (!hasConflictMarker(file.name, summary?.title ?? '')) {
+    return false;
+  }
+  const unmarkedNameKey = getFileNameKey(removeConflictMarker(file.name));
+  return records.some(
+    other =>
+      other !== record &&
+      (isSameMap(other, record) ||
+        getFileNameKey(other.file.name) === unmarkedNameKey),
   );
+}
+
+export function createLibraryEntries(records: MapRecord[]): LibraryEntry[] {
+  const copies = records.filter(record => isConflictCopy(record, records));
   return [...records].sort(compareRecords).map(record => {
     const entry = getEntry(record);
-    const isConflictedOriginal =
-      entry.status === 'ready' &&
-      !entry.isConflictCopy &&
-      conflictedMapIds.has(record.summary?.mapId);
-    return isConflictedOriginal
-      ? { ...entry, title: entry.title + CONFLICT_SUFFIX }
-      : entry;
+    if (!copies.some(copy => copy === record || isSameMap(copy, record))) {
+      return entry;
+    }
+    return {
+      ...entry,
+      // Any other status shows the file's name, which has the marker already.
+      title: entry.title + (entry.status === 'ready' ? CONFLICT_SUFFIX : ''),
+      hasConflict: true,
+      isConflictCopy: copies.includes(record),
+    };
   });
 }

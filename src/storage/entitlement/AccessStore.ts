@@ -19,12 +19,16 @@ export const CLOCK_CHECK_INTERVAL_MS = 10_000;
 export const RETRY_INTERVAL_MS = 60_000;
 export const VERIFY_INTERVAL_MS = 60 * 60_000;
 
-function countMaps({ status, entries }: LibraryState): MapCounts | null {
+function countMaps({
+  status,
+  entries,
+  unreachableCount,
+}: LibraryState): MapCounts | null {
   if (status === 'loading') {
     return null;
   }
   return {
-    totalCount: entries.length,
+    totalCount: entries.length + unreachableCount,
     conflictCopyCount: entries.filter(entry => entry.isConflictCopy).length,
     isComplete: status === 'ready',
   };

@@ -18,7 +18,7 @@ const trialSchema = Joi.object({
   maxClockTime: Joi.number(),
 });
 
-export function createEntitlementCache(now: number): EntitlementCache {
+function createEntitlementCache(now: number): EntitlementCache {
   return { entitlement: null, trial: startTrial(now), hasSubscribed: false };
 }
 

@@ -36,7 +36,7 @@ interface Journal {
   location: StorageLocation;
   name: string;
   /** Replaced as part of the commit, and restored by a rollback. */
-  overwrittenFile?: StoredFile;
+  overwrittenVersion?: FileVersion;
   /** Deleted after the commit. */
   obsoleteVersions: FileVersion[];
 }
@@ -63,7 +63,7 @@ function createJournal(request: WriteRequest): Journal {
   return {
     location,
     name,
-    overwrittenFile: overwrittenVersion?.file,
+    overwrittenVersion,
     obsoleteVersions: supersededVersions.filter(
       version => version !== overwrittenVersion,
     ),
@@ -97,12 +97,14 @@ export class FileWriter {
   async writeFile(request: WriteRequest): Promise<StoredFile> {
     const { fileSystem } = this;
     const journal = createJournal(request);
+    const { overwrittenVersion } = journal;
     const directory = await createUniqueDirectory(fileSystem, this.journalRoot);
     const { journalPath, nextPath, previousPath } = getJournalPaths(directory);
     try {
       await fileSystem.copyFile(request.sourcePath, nextPath);
-      if (journal.overwrittenFile?.location === 'cloud') {
-        await this.files.copyToPath(journal.overwrittenFile, previousPath);
+      if (overwrittenVersion?.file.location === 'cloud') {
+        await this.files.copyToPath(overwrittenVersion.file, previousPath);
+        await this.assertHash(previousPath, overwrittenVersion.hash);
       }
       await fileSystem.writeFile(journalPath, JSON.stringify(journal), 'utf8');
       return await (journal.location === 'local'
@@ -122,16 +124,24 @@ export class FileWriter {
     return areAllSettled;
   }
 
+  /** Another app or device can replace a file after the caller has checked it. */
+  private async assertHash(path: string, expectedHash: string): Promise<void> {
+    if ((await this.fileSystem.hashFile(path)) !== expectedHash) {
+      throw new Error('The overwritten file does not match expectedHash');
+    }
+  }
+
   private async commitLocalWrite(
     directory: string,
-    { name, overwrittenFile }: Journal,
+    { name, overwrittenVersion }: Journal,
   ): Promise<StoredFile> {
     const { fileSystem, files } = this;
     const { nextPath, previousPath } = getJournalPaths(directory);
     const path = files.getLocalPath(name);
-    if (overwrittenFile) {
-      const overwrittenPath = files.getLocalPath(overwrittenFile.id);
+    if (overwrittenVersion) {
+      const overwrittenPath = files.getLocalPath(overwrittenVersion.file.id);
       await fileSystem.moveFile(overwrittenPath, previousPath);
+      await this.assertHash(previousPath, overwrittenVersion.hash);
     }
     // Android's moveFile would overwrite a file that another app has just added.
     if (await fileSystem.exists(path)) {
@@ -143,15 +153,21 @@ export class FileWriter {
 
   private async commitCloudWrite(
     directory: string,
-    { name, overwrittenFile }: Journal,
+    journal: Journal,
     expectedHash: string,
   ): Promise<StoredFile> {
-    const { nextPath } = getJournalPaths(directory);
+    const { name, overwrittenVersion } = journal;
+    const { journalPath, nextPath } = getJournalPaths(directory);
     const file = describeCloudFile(
-      await (overwrittenFile
-        ? this.cloudDrive.replaceDocument(overwrittenFile.id, nextPath)
+      await (overwrittenVersion
+        ? this.cloudDrive.replaceDocument(overwrittenVersion.file.id, nextPath)
         : this.cloudDrive.createDocument(name, nextPath)),
     );
+    // The provider can choose another name, by which settleWrite must find the document.
+    if (getFileNameKey(file.name) !== getFileNameKey(name)) {
+      const json = JSON.stringify({ ...journal, name: file.name });
+      await this.fileSystem.writeFile(journalPath, json, 'utf8');
+    }
     if ((await this.files.hashFile(file)) !== expectedHash) {
       throw new Error('The cloud document does not match expectedHash');
     }
@@ -189,11 +205,9 @@ export class FileWriter {
     for (const { file, hash } of journal.obsoleteVersions) {
       if (
         (await files.findCurrentVersion(file))?.hash === hash &&
-        (await files.listNames(journal.location)).includes(
-          journal.overwrittenFile?.location === 'cloud'
-            ? journal.overwrittenFile.name
-            : journal.name,
-        )
+        (await files.listNames(journal.location))
+          .map(getFileNameKey)
+          .includes(getFileNameKey(journal.name))
       ) {
         await files.deleteFile(file);
       }
@@ -202,14 +216,14 @@ export class FileWriter {
 
   private async rollBackLocalWrite(
     directory: string,
-    { overwrittenFile }: Journal,
+    { overwrittenVersion }: Journal,
   ): Promise<void> {
     const { fileSystem, files } = this;
     const { previousPath } = getJournalPaths(directory);
-    if (!overwrittenFile || !(await fileSystem.exists(previousPath))) {
+    if (!overwrittenVersion || !(await fileSystem.exists(previousPath))) {
       return;
     }
-    const { name } = overwrittenFile;
+    const { name } = overwrittenVersion.file;
     const freeName = (await fileSystem.exists(files.getLocalPath(name)))
       ? createFileName(
           getBaseName(name),
@@ -223,14 +237,14 @@ export class FileWriter {
   /** Touches the document only if it holds bytes of this write, and not another device's version. */
   private async rollBackCloudWrite(
     directory: string,
-    { name, overwrittenFile }: Journal,
+    { name, overwrittenVersion }: Journal,
   ): Promise<void> {
     const { fileSystem, files } = this;
     const { nextPath, previousPath } = getJournalPaths(directory);
     const file = (await files.listFiles('cloud')).find(candidate =>
-      overwrittenFile
-        ? candidate.id === overwrittenFile.id
-        : candidate.name === name,
+      overwrittenVersion
+        ? candidate.id === overwrittenVersion.file.id
+        : getFileNameKey(candidate.name) === getFileNameKey(name),
     );
     if (!file) {
       return;
@@ -239,7 +253,7 @@ export class FileWriter {
       fileSystem.readFile(path, 'base64');
     const content = await files.withFilePath(file, readContent);
     const isFromWrite = isContentPrefix(content, await readContent(nextPath));
-    if (!overwrittenFile) {
+    if (!overwrittenVersion) {
       if (isFromWrite) {
         await files.deleteFile(file);
       }

@@ -25,6 +25,10 @@ export function getFileKey({ location, id }: StoredFile): string {
   return `${location}/${id}`;
 }
 
+export function isSameFile(first: StoredFile, second: StoredFile): boolean {
+  return first.id === second.id && first.location === second.location;
+}
+
 export function describeLocalFile(info: FileInfo): StoredFile {
   return {
     location: 'local',
@@ -112,11 +116,14 @@ export class MapFiles {
   async findVersionByContent(
     { hash, byteCount }: ArchiveContent,
     locations: StorageLocation[],
+    isEligible: (file: StoredFile) => boolean = () => true,
   ): Promise<FileVersion | undefined> {
     for (const location of locations) {
       for (const file of await this.listFiles(location)) {
         const isCandidate =
-          file.isDownloaded && [byteCount, 0].includes(file.byteCount);
+          file.isDownloaded &&
+          [byteCount, 0].includes(file.byteCount) &&
+          isEligible(file);
         if (isCandidate && (await this.hashFile(file)) === hash) {
           return { file, hash };
         }

@@ -2,6 +2,7 @@ import {
   createFileName,
   ECOMAP_EXTENSION,
   getBaseName,
+  getFileNameKey,
 } from '../../domain/fileName';
 
 export const CONFLICT_SUFFIX = ' (conflict)';
@@ -17,6 +18,16 @@ export function createMapFileName(
 ): string {
   const suffix = isConflictCopy ? CONFLICT_SUFFIX : '';
   return createFileName(title, ECOMAP_EXTENSION, existingNames, suffix);
+}
+
+/** Removes one occurrence of fileName, which a listing can return in decomposed form. */
+export function omitFileName(names: string[], fileName: string): string[] {
+  const index = names.map(getFileNameKey).indexOf(getFileNameKey(fileName));
+  return names.filter((_name, nameIndex) => nameIndex !== index);
+}
+
+export function removeConflictMarker(fileName: string): string {
+  return createMapFileName(getBaseName(fileName).replace(CONFLICT_MARKER, ''));
 }
 
 /** Returns fileName, made safe and unique for another directory, with its conflict marker. */

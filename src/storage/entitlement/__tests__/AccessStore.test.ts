@@ -18,9 +18,9 @@ import {
 
 let billing, clock, keyValueStore, libraryState, stopUpdates;
 
-function setMapCount(mapCount) {
+function setMapCount(mapCount, unreachableCount = 0) {
   const entries = Array(mapCount).fill({ isConflictCopy: false });
-  libraryState.setValue({ status: 'ready', entries });
+  libraryState.setValue({ status: 'ready', entries, unreachableCount });
 }
 
 /** Ends the previous launch, if any, without a background event. */
@@ -51,7 +51,11 @@ beforeEach(() => {
   clock = new FakeClock();
   billing = new FakeBilling(clock);
   keyValueStore = createFakeKeyValueStore();
-  libraryState = new ObservableValue({ status: 'ready', entries: [] });
+  libraryState = new ObservableValue({
+    status: 'ready',
+    entries: [],
+    unreachableCount: 0,
+  });
 });
 
 afterEach(() => stopUpdates());
@@ -146,6 +150,13 @@ test('deleting down to the Standard limit restores editing at once', async () =>
 
   setMapCount(10);
   expect(store.access.getValue().canEdit).toBe(true);
+});
+
+test('maps on an unavailable drive count against the Standard limit', async () => {
+  billing.setTier('standard');
+  const store = await launchStore();
+  setMapCount(0, 10);
+  expect(store.access.getValue().canCreate).toBe(false);
 });
 
 test('clock checks and saves notify no subscriber', async () => {
