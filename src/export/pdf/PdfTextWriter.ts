@@ -118,23 +118,26 @@ export class PdfTextWriter {
     const formatShift = (units: number): string =>
       units === 0 ? '' : formatNumber((-1000 * units) / font.unitsPerEm);
 
-    const glyphOperators = (positions ?? []).map(
+    // One TJ holds the whole line: with one for each glyph, PDFium copies and searches letter by letter.
+    const arrayItems = (positions ?? []).map(
       ({ xAdvance, xOffset, yOffset }, index) => {
-        const code = codes[index];
-        const kerning = xAdvance - xOffset - glyphs[index].advanceWidth;
-        const operator = `[${formatShift(xOffset)}<${code}>${formatShift(
-          kerning,
-        )}] TJ`;
+        const shift = xAdvance - glyphs[index].advanceWidth - xOffset;
+        const item = `${formatShift(xOffset)}<${codes[index]}>${formatShift(
+          shift,
+        )} `;
+        // A raised mark needs its own TJ, because the text rise cannot change inside one.
         return yOffset === 0
-          ? operator
-          : `${formatNumber(yOffset * pointsPerUnit)} Ts ${operator} 0 Ts`;
+          ? item
+          : `] TJ ${formatNumber(
+              yOffset * pointsPerUnit,
+            )} Ts [${item}] TJ 0 Ts [`;
       },
     );
     return [
       `BT ${embeddedFont.resourceName} ${formatNumber(fontSize)} Tf`,
       `${formatColor(shape.color)} rg`,
       `${formatNumber((-advanceWidth * pointsPerUnit) / 2)} 0 Td`,
-      ...glyphOperators,
+      `[${arrayItems.join('')}] TJ`,
       'ET',
     ].join('\n');
   }
