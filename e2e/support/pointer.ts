@@ -6,6 +6,9 @@ const LONG_PRESS_MS = 700;
 /** Longer than the app's viewport and layout animations. */
 const ANIMATION_MS = 350;
 
+/** Chromium takes a release at speed for a fling, and drops the tap that stops it. */
+const REST_MS = 150;
+
 const sessions = new WeakMap();
 
 async function sendInput(page, method, parameters) {
@@ -106,6 +109,7 @@ export async function startLongPress(page, point) {
 export async function longPressAndDrag(page, from, to) {
   await startLongPress(page, from);
   await moveTouches(page, [from], [to]);
+  await page.waitForTimeout(REST_MS);
   await sendTouches(page, 'touchEnd');
 }
 
