@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the local calendar date of a timestamp, as YYYY-MM-DD. */
 export function getCalendarDate(time: number | string): string {
