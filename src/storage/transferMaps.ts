@@ -11,13 +11,14 @@ interface Move {
   replacedVersion?: FileVersion;
 }
 
-/** Deletes the cloud version that record supersedes. Returns false, and keeps it, if it has changed. */
+/** Deletes the cloud version that record supersedes. Returns false, and keeps it, if it has changed or its drive is not in use. */
 export async function deleteCloudOrigin(
-  { catalog, files }: StorageContext,
+  { catalog, files, mode }: StorageContext,
   { cloudOrigin }: MapRecord,
 ): Promise<boolean> {
   if (
     !cloudOrigin ||
+    !mode.isCloudInUse() ||
     (await files.findCurrentVersion(cloudOrigin.file))?.hash !==
       cloudOrigin.hash
   ) {

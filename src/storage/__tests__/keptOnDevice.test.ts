@@ -52,6 +52,15 @@ describe('a map that was kept on the device', () => {
     expect(scenario.device.readStoredMaps().map(getNotes)).toEqual(['theirs']);
   });
 
+  test('is deleted without touching a drive that is no longer in use', async () => {
+    const { device, key } = await editOnReadOnlyDrive();
+    device.cloudDrive.setStatus('unavailable');
+    await device.library.switchStorage('local');
+    device.cloudDrive.setStatus('available');
+    await device.library.deleteMap(key);
+    expect(device.listFiles('/cloud')).toEqual([CLOUD_PATH]);
+  });
+
   test('gains no older duplicate from a switch to the device', async () => {
     const { device } = await editOnReadOnlyDrive();
     await device.library.switchStorage('local');
