@@ -1,22 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { useLibrary } from '../contexts/AppStateContext';
 import { useServices } from '../contexts/ServicesContext';
-import { deleteOldExports } from '../export/exportFiles';
 import { useLibraryLifecycle } from '../hooks/useLibraryLifecycle';
 import { RootNavigator } from './RootNavigator';
 
 /** The screens, below a boundary that saves pending edits when one of them fails to render. */
 export function AppRoot(): ReactElement {
   const library = useLibrary();
-  const { deviceShell, fileSystem } = useServices();
+  const { deviceShell } = useServices();
   useLibraryLifecycle();
-
-  useEffect(() => {
-    // After a failure, the next launch tries again.
-    deleteOldExports(fileSystem).catch(() => {});
-  }, [fileSystem]);
 
   async function handleError(): Promise<string> {
     await Promise.all([library.flush(), deviceShell.hideSplashScreen()]);
