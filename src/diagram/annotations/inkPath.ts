@@ -22,6 +22,11 @@ export function getInkWidth(strokeWidth: number, pressure: number): number {
   return strokeWidth * (1 + THINNING * (2 * pressure - 1));
 }
 
+/** A minus sign separates numbers by itself. */
+function formatOffset(dx: number, dy: number): string {
+  return `${dx < 0 ? '' : ' '}${dx}${dy < 0 ? '' : ' '}${dy}`;
+}
+
 /**
  * Returns a quadratic spline from the first vertex to the last, through the
  * midpoints between them. Each "t" segment reflects the previous control point
@@ -32,7 +37,7 @@ function formatSpline(vertices: number[][], minSpacing: number): string {
   const minSquaredSpacing = minSpacing * minSpacing;
   const startX = 2 * Math.round(vertices[0][0] / 2);
   const startY = 2 * Math.round(vertices[0][1] / 2);
-  const offsets: number[] = [];
+  let data = `M${startX} ${startY}t`;
   let x = startX;
   let y = startY;
   let previousDx = 0;
@@ -42,16 +47,14 @@ function formatSpline(vertices: number[][], minSpacing: number): string {
     const dx = 2 * Math.round(vertex[0] / 2) - x;
     const dy = 2 * Math.round(vertex[1] / 2) - y;
     if (dx * dx + dy * dy >= minSquaredSpacing || index === lastIndex) {
-      offsets.push((previousDx + dx) / 2, (previousDy + dy) / 2);
+      data += formatOffset((previousDx + dx) / 2, (previousDy + dy) / 2);
       x += dx;
       y += dy;
       previousDx = dx;
       previousDy = dy;
     }
   }
-  offsets.push(previousDx / 2, previousDy / 2);
-  // A minus sign separates numbers by itself.
-  return `M${startX} ${startY}t${offsets.join(' ').replace(/ -/g, '-')}`;
+  return data + formatOffset(previousDx / 2, previousDy / 2);
 }
 
 /**
