@@ -5,6 +5,7 @@ import {
   getBoundsSize,
   getCircleBounds,
 } from '../../../../diagram/geometry';
+import { memoizeByKey } from '../../../../diagram/memoizeByKey';
 import type {
   Bounds,
   ElementReference,
@@ -18,12 +19,12 @@ import {
 } from '../../../../domain/descriptions';
 import {
   CENTER_ID,
+  type Annotation,
   type Connection,
   type MapState,
   type SystemNode,
   type Viewport,
 } from '../../../../domain/ecomap';
-import { hasEndpoint } from '../../../../domain/endpoints';
 import { STRENGTH_NAMES } from '../../../../domain/vocabulary';
 import { convertToScreen, type ViewSize } from '../viewport';
 
@@ -39,27 +40,35 @@ export interface ItemFrame extends ViewSize {
   top: number;
 }
 
-function describeConnectionCount(state: MapState, id: string): string {
-  const count = state.connections.filter(connection =>
-    hasEndpoint(connection, id),
-  ).length;
+/** Returns the number of connections of each endpoint that has any. */
+function countConnections({ connections }: MapState): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { fromId, toId } of connections) {
+    for (const id of [fromId, toId]) {
+      counts.set(id, (counts.get(id) ?? 0) + 1);
+    }
+  }
+  return counts;
+}
+
+function describeConnectionCount(count = 0): string {
   return count === 1 ? '1 connection' : `${count || 'No'} connections`;
 }
 
-function describeCenter(state: MapState): string {
+function describeCenter(state: MapState, connectionCount?: number): string {
   const { centerLabel, centerType, centerMembers } = state;
   const hasMembers = centerType === 'family' && centerMembers.length > 0;
   return [
     `${centerLabel}, centre`,
     ...(hasMembers ? [`Members: ${centerMembers.join('; ')}`] : []),
-    describeConnectionCount(state, CENTER_ID),
+    describeConnectionCount(connectionCount),
   ].join('. ');
 }
 
-function describeNode(state: MapState, node: SystemNode): string {
+function describeNode(node: SystemNode, connectionCount?: number): string {
   return [
     `${node.label}, ${getCategoryName(node)}`,
-    describeConnectionCount(state, node.id),
+    describeConnectionCount(connectionCount),
     ...(node.pinned ? ['Pinned'] : []),
     ...(node.notes ? ['Has notes'] : []),
   ].join('. ');
@@ -78,14 +87,27 @@ function describeConnection(state: MapState, connection: Connection): string {
   ].join('. ');
 }
 
+// Memoised, because the annotations can include thousands of strokes.
+const getNoteLabels = memoizeByKey(
+  (annotations: Annotation[]) =>
+    new Map(
+      annotations
+        .filter(({ kind }) => kind === 'text')
+        .map(({ id, text }) => [id, `Note: ${text}`]),
+    ),
+);
+
 /** Returns the centre, the systems, the connections and the notes of scene, which state must match. */
 export function listAccessibilityItems(
   state: MapState,
   scene: Scene,
 ): AccessibilityItem[] {
+  const counts = countConnections(state);
   const nodeLabels = new Map([
-    [CENTER_ID, describeCenter(state)],
-    ...state.nodes.map(node => [node.id, describeNode(state, node)] as const),
+    [CENTER_ID, describeCenter(state, counts.get(CENTER_ID))],
+    ...state.nodes.map(
+      node => [node.id, describeNode(node, counts.get(node.id))] as const,
+    ),
   ]);
   const connectionLabels = new Map(
     state.connections.map(connection => [
@@ -93,11 +115,7 @@ export function listAccessibilityItems(
       describeConnection(state, connection),
     ]),
   );
-  const noteLabels = new Map(
-    state.annotations
-      .filter(({ kind }) => kind === 'text')
-      .map(({ id, text }) => [id, `Note: ${text}`]),
-  );
+  const noteLabels = getNoteLabels(state.annotations);
   return [
     ...scene.nodes.map(
       (node): AccessibilityItem => ({
