@@ -9,7 +9,11 @@ function decodeBase64(text: string): string {
   );
 }
 
+const { clearTimeout: clearTimer } = globalThis;
+
 Object.assign(globalThis, {
+  // This VM throws on undefined, which React Native ignores.
+  clearTimeout: (timer?: number) => timer !== undefined && clearTimer(timer),
   global: globalThis,
   self: globalThis,
   window: globalThis,
