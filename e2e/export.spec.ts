@@ -45,7 +45,7 @@ test('acceptance check 8: an SVG with the legend opens in a browser and shows ev
   page,
 }) => {
   await openSheet(page);
-  await expect(getSwitch(page, 'Include legend')).toBeChecked();
+  await expect(getSwitch(page, 'Include the legend')).toBeChecked();
   const viewer = await openExportedSvg(page);
 
   const getVisible = selector =>
@@ -140,7 +140,7 @@ test('the legend switch changes the preview and the file', async ({ page }) => {
   await openSheet(page);
   const image = getSheet(page).locator('img');
   const initialSource = await image.getAttribute('src');
-  await getSwitch(page, 'Include legend').tap();
+  await getSwitch(page, 'Include the legend').tap();
   await expect(image).not.toHaveAttribute('src', initialSource);
   expect((await readPdf((await shareFile(page)).bytes)).text).not.toContain(
     'Strength',

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -16,10 +17,12 @@ const BASE_DURATION_MS = 2500;
 const DURATION_PER_CHARACTER_MS = 50;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastTopContext = createContext<((top?: number) => void) | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   // An object, so that repeating a message restarts the timeout.
   const [toast, setToast] = useState<{ message: string }>();
+  const [top, setTop] = useState<number>();
 
   const showToast = useCallback((message: string) => {
     setToast({ message });
@@ -38,9 +41,20 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast message={toast.message} />}
+      <ToastTopContext value={setTop}>{children}</ToastTopContext>
+      {toast && <Toast message={toast.message} top={top} />}
     </ToastContext>
+  );
+}
+
+/** While the calling screen is focused, toasts show top points below the window's edge. */
+export function useToastTop(top: number): void {
+  const setTop = useRequiredContext(ToastTopContext);
+  useFocusEffect(
+    useCallback(() => {
+      setTop(top);
+      return () => setTop(undefined);
+    }, [top, setTop]),
   );
 }
 

@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { routeNames } from '../../constants/navigation';
-import { colors, radii } from '../../constants/theme';
+import { colors, radii, sizes } from '../../constants/theme';
 import { useAccess, useAccessStore } from '../../contexts/AccessContext';
 import type { Deadline } from '../../domain/access';
+import { ObservableValue } from '../../domain/ObservableValue';
 import { useObservable } from '../../hooks/useObservable';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { AppText } from '../common/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { getBannerContent } from './bannerContent';
@@ -21,6 +24,9 @@ interface AccessBannerProps {
 /** With less room than this beside it, the button wraps below the text. */
 const MIN_TEXT_WIDTH = 140;
 
+/** Shared by the banners of all screens, so that one dismissal lasts until the app restarts. */
+const dismissal = new ObservableValue<Deadline | undefined>(undefined);
+
 /** Says why the maps are read-only, or soon will be, and offers the fix. */
 export function AccessBanner({
   style,
@@ -29,7 +35,7 @@ export function AccessBanner({
   const { fontScale } = useWindowLayout();
   const access = useAccess();
   const isStoreUnreachable = useObservable(useAccessStore().isStoreUnreachable);
-  const [dismissedDeadline, setDismissedDeadline] = useState<Deadline>();
+  const dismissedDeadline = useObservable(dismissal);
   const content = getBannerContent(access, isStoreUnreachable);
   const warningDeadline = access.readOnlyReason ? null : access.deadline;
   // A dismissed warning returns on the last day, and for a later deadline.
@@ -47,14 +53,24 @@ export function AccessBanner({
     });
   }
 
+  const Icon = warningDeadline ? Clock : Lock;
   return (
     <View role="status" aria-live="polite" style={[styles.banner, style]}>
+      <Icon size={sizes.ICON} color={colors.WARNING_TEXT} />
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant="bodyStrong" color={colors.WARNING_TEXT}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            color={colors.WARNING_TEXT}
+          >
             {content.title}
           </AppText>
-          <AppText variant="caption" color={colors.TEXT_SECONDARY}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            color={colors.TEXT_SECONDARY}
+          >
             {content.message}
           </AppText>
         </View>
@@ -69,7 +85,7 @@ export function AccessBanner({
         <IconButton
           icon={X}
           label="Dismiss warning"
-          onPress={() => setDismissedDeadline(warningDeadline)}
+          onPress={() => dismissal.setValue(warningDeadline)}
         />
       )}
     </View>
@@ -79,16 +95,16 @@ export function AccessBanner({
 const styles = StyleSheet.create({
   banner: {
     padding: 4,
+    paddingLeft: 12,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: radii.CARD,
-    borderColor: colors.WARNING_TEXT,
-    backgroundColor: colors.SURFACE,
+    borderColor: colors.NOTE_BORDER,
+    backgroundColor: colors.NOTE,
   },
   body: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

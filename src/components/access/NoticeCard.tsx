@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from '../common/AppText';
 import type { BillingNotice } from './billingNotices';
@@ -24,10 +25,7 @@ export function NoticeCard({
 }: PropsWithChildren<{ notice: BillingNotice }>): ReactElement {
   const { Icon, color } = KIND_STYLES[kind];
   const { fontScale } = useWindowLayout();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View role="alert" style={[styles.card, { borderColor: color }]}>

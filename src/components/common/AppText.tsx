@@ -10,6 +10,10 @@ interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For text that shares a bar or covers the map. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
+/** Large headings grow less than body text, as the platforms' own do. */
+const MAX_HEADING_FONT_SCALE = 1.7;
 
 export function AppText({
   variant = 'body',
@@ -17,16 +21,17 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
+  const isLarge = variant === 'section' || variant === 'hero';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[textStyles[variant], { color }, style]}
       {...props}
     />
   );
 }
 
-export const textStyles = StyleSheet.create({
+const textStyles = StyleSheet.create({
   caption: { fontFamily: fontNames[500], fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fontNames[600], fontSize: 12, lineHeight: 16 },
   body: { fontFamily: fontNames[400], fontSize: 14, lineHeight: 20 },

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import {
+  Keyboard,
   Platform,
-  Pressable,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -12,8 +13,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, FLOATING_SHADOW, radii } from '../../constants/theme';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { DiscardGuard } from './DiscardGuard';
+import { CanFocusContext } from './TextField';
 
-type DialogPlacement = 'center' | 'sheet' | { popoverLeft: number };
+export type DialogPlacement =
+  | 'center'
+  | 'wide'
+  | 'sheet'
+  | { popoverLeft: number };
 
 interface DialogProps {
   /** The name that screen readers announce. */
@@ -22,52 +29,74 @@ interface DialogProps {
   onClose: () => void;
   /** Called once the dialog is gone, when iOS can present a share sheet or another dialog. */
   onHidden?: () => void;
-  /** Ignores taps outside the dialog, so that typed text is not lost to one. */
-  isPersistent?: boolean;
 }
 
 const FADE_DURATION_MS = 150;
 const MARGIN = 16;
-const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+/** With less height than this above the keyboard, a field and the buttons need the margins too. */
+const MIN_FREE_HEIGHT = 240;
+export const MODAL_ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'portrait',
   'portrait-upside-down',
   'landscape',
 ];
 
 /**
- * A modal card that is open while it has children. iOS cannot present a
- * modal while another one closes, so for a sequence swap one Dialog's children.
+ * A modal card that is open while it has children and its screen is on top. iOS cannot
+ * present a modal while another one closes, so for a sequence swap one Dialog's children.
  */
 export function Dialog({
   label,
   placement = 'center',
   onClose,
   onHidden,
-  isPersistent,
   children,
 }: PropsWithChildren<DialogProps>): ReactElement {
-  const isVisible = Boolean(children);
-  // The last children stay on screen while the dialog fades out.
-  const [shownChildren, setShownChildren] = useState(children);
-  if (isVisible && children !== shownChildren) {
-    setShownChildren(children);
+  const isScreenFocused = useIsFocused();
+  const isVisible = isScreenFocused && Boolean(children);
+  const [isPresented, setIsPresented] = useState(false);
+  // The last children stay on screen, in their placement, while the dialog fades out.
+  const [shown, setShown] = useState({ children, placement });
+  if (
+    isVisible &&
+    (children !== shown.children || placement !== shown.placement)
+  ) {
+    setShown({ children, placement });
+  }
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const [isPromptShown, setIsPromptShown] = useState(false);
+  if (isPromptShown && !hasUnsavedText) {
+    setIsPromptShown(false);
   }
   const { width, height } = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const durationMs = useReducedMotion() ? 1 : FADE_DURATION_MS;
   const bottomInset = Math.max(safeArea.bottom, keyboardHeight);
-  const isSheet = placement === 'sheet';
+  const isSheet = shown.placement === 'sheet';
   const popoverLeft =
-    typeof placement === 'object' ? placement.popoverLeft : undefined;
+    typeof shown.placement === 'object'
+      ? shown.placement.popoverLeft
+      : undefined;
+  const verticalMargin = height - bottomInset < MIN_FREE_HEIGHT ? 4 : MARGIN;
   const margins = isSheet
     ? { marginTop: safeArea.top + MARGIN }
     : {
-        marginTop: safeArea.top + MARGIN,
-        marginBottom: bottomInset + MARGIN,
+        marginTop: safeArea.top + verticalMargin,
+        marginBottom: bottomInset + verticalMargin,
         marginLeft: popoverLeft ?? safeArea.left + MARGIN,
         marginRight: safeArea.right + MARGIN,
       };
+
+  /** Handles the back button, a tap outside and the screen reader's escape gesture. */
+  function dismissDialog(): void {
+    if (hasUnsavedText) {
+      Keyboard.dismiss();
+      setIsPromptShown(!isPromptShown);
+    } else {
+      onClose();
+    }
+  }
 
   return (
     <Modal
@@ -82,15 +111,17 @@ export function Dialog({
       backdropOpacity={popoverLeft === undefined ? 1 : 0}
       deviceWidth={width}
       deviceHeight={height}
-      supportedOrientations={ORIENTATIONS}
+      supportedOrientations={MODAL_ORIENTATIONS}
       statusBarTranslucent
-      onBackButtonPress={onClose}
+      onModalShow={() => setIsPresented(true)}
+      onModalWillHide={() => setIsPresented(false)}
+      onBackButtonPress={dismissDialog}
       customBackdrop={
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
+        // A Pressable would take the keyboard focus.
+        <View
           aria-hidden
-          onPress={isPersistent ? undefined : onClose}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismissDialog}
           style={styles.backdrop}
         />
       }
@@ -106,14 +137,24 @@ export function Dialog({
       ]}
     >
       <View
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={dismissDialog}
         style={[
           styles.card,
+          shown.placement === 'wide' && styles.wide,
           isSheet && [styles.sheet, { paddingBottom: bottomInset }],
           !isVisible && styles.closing,
         ]}
       >
-        {shownChildren}
+        <DiscardGuard
+          isPromptShown={isPromptShown}
+          onUnsavedTextChange={setHasUnsavedText}
+          onKeepEditing={() => setIsPromptShown(false)}
+          onDiscard={onClose}
+        >
+          <CanFocusContext value={isPresented}>
+            {shown.children}
+          </CanFocusContext>
+        </DiscardGuard>
       </View>
     </Modal>
   );
@@ -124,6 +165,7 @@ const styles = StyleSheet.create({
   modal: { margin: 0, alignItems: 'center' },
   sheetModal: { justifyContent: 'flex-end' },
   popoverModal: { alignItems: 'flex-start' },
+  wide: { maxWidth: 720 },
   sheet: {
     maxWidth: '100%',
     borderRadius: 0,

@@ -1,5 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { StatusMessage } from './StatusMessage';
 
 interface ErrorBoundaryProps {
@@ -35,15 +37,24 @@ export class ErrorBoundary extends Component<
       return <StatusMessage title="Saving your work…" />;
     }
     return (
-      <StatusMessage
-        icon={TriangleAlert}
-        title="Something went wrong"
-        message={message}
-        action={{
-          label: 'Back to my ecomaps',
-          onPress: () => this.setState({ hasError: false }),
-        }}
-      />
+      <SafeAreaView style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <StatusMessage
+            icon={TriangleAlert}
+            title="Something went wrong"
+            message={message}
+            action={{
+              label: 'Back to my ecomaps',
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </ScrollView>
+      </SafeAreaView>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+});

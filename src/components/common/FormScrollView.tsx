@@ -2,10 +2,18 @@ import {
   createContext,
   useCallback,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { colors } from '../../constants/theme';
 
 /** A field passes its view when it gains focus, and null when it loses it. */
 export const FocusedFieldContext = createContext<(field: View | null) => void>(
@@ -14,7 +22,7 @@ export const FocusedFieldContext = createContext<(field: View | null) => void>(
 
 const FIELD_MARGIN = 8;
 
-/** Keeps the focused field in view when the keyboard takes part of the height. */
+/** Keeps the focused field in view when the keyboard takes part of the height, and draws a divider where it cuts its content off. */
 export function FormScrollView({
   contentStyle,
   children,
@@ -23,6 +31,10 @@ export function FormScrollView({
   const contentRef = useRef<View>(null);
   const focusedField = useRef<View>(null);
   const visibleRange = useRef({ top: 0, height: 0 });
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isOverflowing = contentHeight > viewHeight;
 
   const revealFocusedField = useCallback(() => {
     if (!contentRef.current) {
@@ -56,12 +68,22 @@ export function FormScrollView({
       scrollEventThrottle={32}
       onScroll={event => {
         visibleRange.current.top = event.nativeEvent.contentOffset.y;
+        setIsScrolled(visibleRange.current.top > 0);
       }}
       onLayout={event => {
         visibleRange.current.height = event.nativeEvent.layout.height;
+        setViewHeight(visibleRange.current.height);
         revealFocusedField();
       }}
-      onContentSizeChange={revealFocusedField}
+      onContentSizeChange={(_width, height) => {
+        setContentHeight(height);
+        revealFocusedField();
+      }}
+      style={[
+        styles.scroller,
+        isScrolled && styles.topDivider,
+        isOverflowing && styles.bottomDivider,
+      ]}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         <FocusedFieldContext value={setFocusedField}>
@@ -71,3 +93,13 @@ export function FormScrollView({
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: {
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
+  },
+  topDivider: { borderTopColor: colors.BORDER },
+  bottomDivider: { borderBottomColor: colors.BORDER },
+});

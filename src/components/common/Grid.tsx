@@ -14,7 +14,8 @@ export function Grid({
   ...props
 }: PropsWithChildren<GridProps>): ReactElement {
   const cellStyle = {
-    width: `${Math.floor(10000 / columnCount) / 100}%`,
+    // Just under an equal share, because Yoga's float rounding can wrap an exact fit.
+    width: `${Math.floor(9999 / columnCount) / 100}%`,
     padding: gap / 2,
   } as const;
   return (

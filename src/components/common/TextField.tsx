@@ -1,15 +1,16 @@
 import {
+  createContext,
   useContext,
   useEffect,
   useRef,
   useState,
   type ReactElement,
-  type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fontNames, radii, sizes } from '../../constants/theme';
 import { countCodePoints, limitTextChange } from '../../domain/text';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
+import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { FocusedFieldContext } from './FormScrollView';
 
@@ -22,8 +23,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   maxLength: number;
   isCountHidden?: boolean;
   errorMessage?: string;
-  ref?: Ref<TextInput>;
 }
+
+/** False while a Dialog is appearing, when Android would give a field the focus but no keyboard. */
+export const CanFocusContext = createContext(true);
 
 /** The share of maxLength from which the count shows without focus. */
 const COUNT_THRESHOLD = 0.8;
@@ -37,6 +40,7 @@ export function TextField({
   isCountHidden,
   errorMessage,
   multiline,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
@@ -51,6 +55,14 @@ export function TextField({
     setFocusedField(fieldRef.current);
     return () => setFocusedField(null);
   }, [isFocused, setFocusedField]);
+  const inputRef = useRef<TextInput>(null);
+  const canFocus = useContext(CanFocusContext);
+  // With the native autoFocus, iOS ignores selectTextOnFocus.
+  useEffect(() => {
+    if (autoFocus && canFocus) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, canFocus]);
   const length = countCodePoints(value);
   const isCountShown =
     !isCountHidden &&
@@ -68,6 +80,7 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           value={value}
           onChangeText={text =>
@@ -89,6 +102,7 @@ export function TextField({
           style={[
             styles.input,
             multiline ? styles.multilineInput : styles.singleLineInput,
+            value === '' && styles.placeholder,
           ]}
           {...props}
         />
@@ -98,22 +112,14 @@ export function TextField({
             color={
               length >= maxLength ? colors.WARNING_TEXT : colors.TEXT_MUTED
             }
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={[styles.count, multiline && styles.multilineCount]}
           >
             {length}/{maxLength}
           </AppText>
         )}
       </View>
-      {errorMessage !== undefined && (
-        <AppText
-          role="alert"
-          variant="caption"
-          color={colors.DANGER}
-          style={styles.error}
-        >
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </View>
   );
 }
@@ -151,7 +157,7 @@ const styles = StyleSheet.create({
     fontFamily: fontNames[400],
     textAlignVertical: 'top',
   },
+  placeholder: { fontFamily: fontNames[400] },
   count: { paddingRight: 12 },
   multilineCount: { alignSelf: 'flex-end', paddingBottom: 6 },
-  error: { marginTop: 4 },
 });

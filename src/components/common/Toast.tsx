@@ -4,13 +4,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, FLOATING_SHADOW, radii } from '../../constants/theme';
 import { AppText } from './AppText';
 
-/** Clears each screen's top bar. At the top, no keyboard or sheet covers the toast. */
+interface ToastProps {
+  message: string;
+  /** Defaults to just below a screen's header. */
+  top?: number;
+}
+
+/** At the top, no keyboard or sheet covers the toast. */
 const TOP_OFFSET = 80;
 
-export function Toast({ message }: { message: string }): ReactElement {
+export function Toast({ message, top }: ToastProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: safeArea.top + TOP_OFFSET }]}>
+    <View style={[styles.container, { top: top ?? safeArea.top + TOP_OFFSET }]}>
       <View role="alert" style={styles.toast}>
         <AppText color={colors.SURFACE} style={styles.message}>
           {message}

@@ -30,7 +30,13 @@ function MapLoader({
     return <OpenMap session={session} />;
   }
   if (errorMessage === undefined) {
-    return <StatusMessage title="Opening your ecomap…" />;
+    // A cloud drive can be slow, and this screen has no back swipe.
+    return (
+      <StatusMessage
+        title="Opening your ecomap…"
+        action={{ label: 'Cancel', variant: 'link', onPress: onBack }}
+      />
+    );
   }
   return (
     <ScreenFrame header="Ecomap">

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
+import { useToastTop } from '../../contexts/ToastContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { MapSession } from '../../storage/MapLibrary';
 import { BottomBars } from './bars/BottomBars';
@@ -35,16 +37,18 @@ export function CanvasWorkspace({
   const layout = useCanvasLayout();
   const camera = useCanvasCamera(layout, session.initialMap.viewport);
   const { initialViewport } = camera;
+  useToastTop(layout.barInsets.top);
   const surfaceHandlers = useSurfaceHandlers();
   const [zoom, setZoom] = useState<number>();
   const [penStyle, setPenStyle] = useState(DEFAULT_PEN_STYLE);
   const [isExporting, setIsExporting] = useState(false);
+  const isScreenFocused = useIsFocused();
 
   function getBackAction(): (() => void) | undefined {
     if (panel || tool !== 'select') {
       return closePanel;
     }
-    return review && !isExporting ? () => showReview(null) : undefined;
+    return review ? () => showReview(null) : undefined;
   }
   useBackButton(getBackAction());
 
@@ -56,51 +60,49 @@ export function CanvasWorkspace({
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={isExporting} style={styles.screen}>
-        {initialViewport && (
-          <CanvasSurface
-            ref={camera.surfaceRef}
-            state={shownMap}
-            scene={scene}
-            width={layout.width}
-            height={layout.height}
-            initialViewport={initialViewport}
-            tool={tool}
-            penStyle={penStyle}
-            selection={getSelection(panel)}
-            isReadOnly={isReadOnly}
-            onViewportChange={viewport => {
-              setZoom(viewport.zoom);
-              session.recordViewport(viewport);
-            }}
-            onPointerDownChange={isPointerDown =>
-              session.setPointerDown(isPointerDown)
-            }
-            {...surfaceHandlers}
-          />
-        )}
-        <TopBars
-          layout={layout}
-          saveStatus={session.saveStatus}
-          onExport={openExportSheet}
-        />
-        <BottomBars
-          layout={layout}
-          camera={camera}
-          zoom={zoom ?? initialViewport?.zoom ?? 1}
+      {initialViewport && (
+        <CanvasSurface
+          ref={camera.surfaceRef}
+          state={shownMap}
+          scene={scene}
+          width={layout.width}
+          height={layout.height}
+          initialViewport={initialViewport}
+          tool={tool}
           penStyle={penStyle}
-          onPenStyleChange={setPenStyle}
+          selection={getSelection(panel)}
+          isReadOnly={isReadOnly}
+          onViewportChange={viewport => {
+            setZoom(viewport.zoom);
+            session.recordViewport(viewport);
+          }}
+          onPointerDownChange={isPointerDown =>
+            session.setPointerDown(isPointerDown)
+          }
+          {...surfaceHandlers}
         />
-        {panel && (
-          <PanelHost
-            panel={panel}
-            layout={layout}
-            side={camera.panelSide}
-            onHeightChange={camera.setPanelHeight}
-          />
-        )}
-      </View>
-      {isExporting && (
+      )}
+      <TopBars
+        layout={layout}
+        saveStatus={session.saveStatus}
+        onExport={openExportSheet}
+      />
+      <BottomBars
+        layout={layout}
+        camera={camera}
+        zoom={zoom ?? initialViewport?.zoom ?? 1}
+        penStyle={penStyle}
+        onPenStyleChange={setPenStyle}
+      />
+      {panel && (
+        <PanelHost
+          panel={panel}
+          layout={layout}
+          side={camera.panelSide}
+          onHeightChange={camera.setPanelHeight}
+        />
+      )}
+      {isExporting && isScreenFocused && (
         <ExportSheet
           map={shownMap}
           comparison={comparison}

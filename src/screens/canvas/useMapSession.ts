@@ -10,7 +10,7 @@ interface SessionResult {
 }
 
 const READ_FAILED_MESSAGE =
-  'It may have been moved or deleted, or your cloud drive may be out of reach.';
+  'It may have been moved or deleted. Check that this device has free space and can reach your cloud drive.';
 
 /** Opens the map, saves it on Back and closes it on unmount. Both fields are unset while it loads. */
 export function useMapSession(mapKey: string): SessionResult {

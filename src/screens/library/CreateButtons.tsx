@@ -19,7 +19,9 @@ export function CreateButtons({
   onCreate,
   onShowTemplates,
 }: CreateButtonsProps): ReactElement {
-  const { fontScale } = useLibraryLayout();
+  const { fontScale, isWide } = useLibraryLayout();
+  // Only in the bottom bar: in Yoga, a growing child stretches a content-sized row to all the available width.
+  const canGrow = !isWide;
   return (
     <View style={styles.row}>
       {fontScale > MAX_LABELLED_FONT_SCALE ? (
@@ -34,14 +36,14 @@ export function CreateButtons({
           variant="tinted"
           label="Templates"
           onPress={onShowTemplates}
-          style={styles.templates}
+          style={[styles.templates, canGrow && styles.growingTemplates]}
         />
       )}
       <Button
         icon={Plus}
         label="New ecomap"
         onPress={onCreate}
-        style={styles.create}
+        style={[styles.create, canGrow && styles.growingCreate]}
       />
     </View>
   );
@@ -49,6 +51,8 @@ export function CreateButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  templates: { flexGrow: 1, minHeight: 46 },
-  create: { flexGrow: 8, flexShrink: 1, minHeight: 46 },
+  templates: { minHeight: 46 },
+  growingTemplates: { flexGrow: 1 },
+  create: { flexShrink: 1, minHeight: 46 },
+  growingCreate: { flexGrow: 8 },
 });

@@ -9,7 +9,7 @@ import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { routeNames } from '../../constants/navigation';
 import { colors, sizes } from '../../constants/theme';
-import { AppLogo } from './AppLogo';
+import { AppLogo } from '../../components/common/AppLogo';
 import { useLibraryLayout } from './useLibraryLayout';
 
 interface LibraryHeaderProps {

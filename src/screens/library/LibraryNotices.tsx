@@ -14,6 +14,7 @@ import {
   useLibraryState,
   useSettings,
 } from '../../contexts/AppStateContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { cardStyles } from './cardStyles';
 
 interface NoticeProps {
@@ -23,6 +24,7 @@ interface NoticeProps {
 }
 
 function Notice({ icon: Icon, message, action }: NoticeProps): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" style={[cardStyles.card, styles.notice, styles.spacing]}>
       <Icon size={sizes.ICON} color={colors.WARNING_TEXT} />

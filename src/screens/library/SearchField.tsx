@@ -45,7 +45,7 @@ export function SearchField({
         disableFullscreenUI
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
+        style={[styles.input, query === '' && styles.placeholder]}
       />
       {query !== '' && (
         <IconButton
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.SURFACE,
   },
   focused: { borderColor: colors.PRIMARY },
+  placeholder: { fontFamily: fontNames[400] },
   input: {
     flex: 1,
     minWidth: 0,

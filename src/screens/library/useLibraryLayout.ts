@@ -17,6 +17,7 @@ interface LibraryLayout extends WindowLayout {
 }
 
 const MIN_REGULAR_HEIGHT = 500;
+const MAX_ROUNDED_FONT_SCALE = 1.3;
 const COMPACT = { gap: 12, minCardWidth: 150 };
 const REGULAR = { gap: 16, minCardWidth: 220 };
 
@@ -28,8 +29,11 @@ export function useLibraryLayout(): LibraryLayout {
   const { gap, minCardWidth } = isCompact ? COMPACT : REGULAR;
   const fontScale = clampNumber(layout.fontScale, 1, MAX_FONT_SCALE);
   const minColumnWidth = minCardWidth * Math.sqrt(fontScale) + gap;
-  // Rounding keeps two columns on the narrowest phones.
-  const roundCount = layout.isWide ? Math.floor : Math.round;
+  // Rounding keeps two columns on the narrowest phones, until large text needs the width.
+  const roundCount =
+    layout.isWide || fontScale > MAX_ROUNDED_FONT_SCALE
+      ? Math.floor
+      : Math.round;
   const columnCount = Math.max(
     roundCount((contentWidth + gap) / minColumnWidth),
     1,

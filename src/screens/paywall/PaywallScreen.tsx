@@ -22,6 +22,9 @@ import { PlanCard } from './PlanCard';
 import { ProductsPlaceholder } from './ProductsPlaceholder';
 import { useProducts } from './useProducts';
 
+/** In a lower window, a smaller heading leaves the prices in view. */
+const MIN_SPACIOUS_HEIGHT = 500;
+
 export function PaywallScreen({
   navigation,
   route,
@@ -30,7 +33,9 @@ export function PaywallScreen({
   const accessStore = useAccessStore();
   const { storeName } = useServices().billing;
   const showToast = useShowToast();
-  const { isWide, screenMargin } = useWindowLayout();
+  const { isWide, height, screenMargin } = useWindowLayout();
+  const isSpacious = isWide && height >= MIN_SPACIOUS_HEIGHT;
+  const topPadding = isSpacious ? 32 : 16;
   const safeArea = useSafeAreaInsets();
   const productsState = useProducts();
   const { request, isBusy, notice, purchasePlan, restorePurchases } =
@@ -60,7 +65,8 @@ export function PaywallScreen({
       <ScrollView
         style={styles.scroll}
         contentContainerStyle={{
-          padding: screenMargin,
+          paddingHorizontal: screenMargin,
+          paddingTop: topPadding,
           paddingBottom: safeArea.bottom + 8,
         }}
       >
@@ -69,13 +75,13 @@ export function PaywallScreen({
             <PlanBadge />
             <AppText
               role="heading"
-              variant={isWide ? 'hero' : 'section'}
+              variant={isSpacious ? 'hero' : 'section'}
               style={styles.text}
             >
               {heading.title}
             </AppText>
             <AppText
-              variant={isWide ? 'lead' : 'body'}
+              variant={isSpacious ? 'lead' : 'body'}
               color={colors.TEXT_MUTED}
               style={styles.text}
             >
@@ -158,7 +164,7 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   column: { width: '100%', maxWidth: 720, alignSelf: 'center', gap: 20 },
   centered: { alignItems: 'center', gap: 8 },
-  text: { maxWidth: 600, textAlign: 'center' },
+  text: { textAlign: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   footer: { paddingTop: 8 },
 });

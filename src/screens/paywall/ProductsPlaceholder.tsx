@@ -52,7 +52,7 @@ export function ProductsPlaceholder({
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 320,
+    minHeight: 240,
     borderWidth: 1,
     borderColor: colors.BORDER,
     borderRadius: radii.CARD,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import packageJson from '../../../package.json';
+import { AppLogo } from '../../components/common/AppLogo';
 import { AppText } from '../../components/common/AppText';
 import { PRIVACY_STATEMENT } from '../../constants/legal';
 import { routeNames } from '../../constants/navigation';
@@ -17,6 +18,7 @@ export function AboutScreen({
   return (
     <SettingsPage title="About">
       <View style={styles.card}>
+        <AppLogo />
         <AppText variant="hero">Kithmap</AppText>
         <AppText color={colors.TEXT_SECONDARY} style={styles.tagline}>
           Ecomaps of the people and services around a person or family.

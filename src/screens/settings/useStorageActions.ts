@@ -20,7 +20,7 @@ const FAILURE_MESSAGES: Record<StorageAction, string> = {
     "Couldn't move every ecomap. None is lost. Check your cloud drive and free space, then try again.",
   selectDirectory: "Kithmap can't use that folder. Choose another one.",
   shareAllMaps:
-    "Couldn't gather every ecomap. Free up space, let any downloads finish, then try again.",
+    "Couldn't gather every ecomap. Check that your cloud drive can be reached and has finished downloading, and that this device has free space.",
 };
 
 export function useStorageActions(): StorageActions {

@@ -33,27 +33,35 @@ export function BottomBars({
   const { tool, panel } = useCanvas();
   const { margins, barInsets, isShort, isWide } = layout;
   const isDrawing = tool === 'pen' || tool === 'eraser';
+  // A control below a sheet is removed, so that it cannot take the focus.
+  const isCoveredBySheet = panel !== null && !isWide;
   const isZoomShown = isWide
     ? !panel || camera.panelSide !== 'left'
-    : !isDrawing;
-  const isCoveredBySheet = panel !== null && !isWide;
+    : !isDrawing && !isCoveredBySheet;
+
+  // In a short window, the rail reaches down to the row.
+  const rowLeft = isShort ? barInsets.left - margins.left : 0;
 
   return (
-    <View aria-hidden={isCoveredBySheet} style={[styles.container, margins]}>
+    <View style={[styles.container, margins]}>
       <View
         style={[
           styles.toolbarSlot,
           isWide && !isShort ? styles.middleSlot : styles.bottomSlot,
         ]}
       >
-        <Toolbar layout={layout} onArranged={camera.requestFit} />
+        <Toolbar
+          layout={layout}
+          isHidden={isCoveredBySheet}
+          onArranged={camera.requestFit}
+        />
       </View>
       <View
         style={[
           styles.row,
           {
             bottom: barInsets.bottom - margins.bottom,
-            left: isShort ? barInsets.left - margins.left : 0,
+            left: rowLeft,
           },
         ]}
       >

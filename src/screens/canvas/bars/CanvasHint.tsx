@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import {
+  AppText,
+  MAX_COMPACT_FONT_SCALE,
+} from '../../../components/common/AppText';
 import { colors, radii } from '../../../constants/theme';
 import { formatLongDate } from '../../../domain/dates';
 import { useCanvas } from '../CanvasContext';
 import type { CanvasState } from '../useCanvasState';
 
-function getHint({
+/** The height of a one-line hint, and of the gap above it. */
+export const HINT_HEIGHT = 52;
+
+export function getHint({
   map,
   tool,
   panel,
@@ -42,6 +48,7 @@ export function CanvasHint(): ReactElement | null {
     <View aria-live="polite" style={styles.hint}>
       <AppText
         variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         color={colors.PRIMARY_TEXT}
         style={styles.text}
       >

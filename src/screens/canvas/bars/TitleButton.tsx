@@ -4,7 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import {
+  AppText,
+  MAX_COMPACT_FONT_SCALE,
+} from '../../../components/common/AppText';
 import { colors, radii, sizes } from '../../../constants/theme';
 import type { Observable } from '../../../domain/ObservableValue';
 import { useObservable } from '../../../hooks/useObservable';
@@ -21,8 +24,11 @@ const STATUS_LINES = {
 /** The title and the save status. It opens the case details. */
 export function TitleButton({
   saveStatus,
+  canGrow,
 }: {
   saveStatus: Observable<SaveStatus>;
+  /** False in a content-sized bar, which Yoga would stretch around a growing child. */
+  canGrow: boolean;
 }): ReactElement {
   const { map, isReadOnly, openPanel } = useCanvas();
   const status = useObservable(saveStatus);
@@ -33,15 +39,24 @@ export function TitleButton({
       role="button"
       aria-label={`Case details of ${map.title}. ${text}`}
       onPress={() => openPanel({ kind: 'details' })}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.button,
+        canGrow && styles.growing,
+        pressed && styles.pressed,
+      ]}
     >
-      <AppText variant="header" numberOfLines={1}>
+      <AppText
+        variant="header"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={1}
+      >
         {map.title}
       </AppText>
       <View style={styles.status}>
         <Icon size={12} color={color} />
         <AppText
           variant="caption"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           color={color}
           numberOfLines={1}
           style={styles.statusText}
@@ -55,7 +70,6 @@ export function TitleButton({
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: 96,
     minHeight: sizes.TOUCH_TARGET,
@@ -64,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.BUTTON,
     justifyContent: 'center',
   },
+  growing: { flexGrow: 1 },
   pressed: { backgroundColor: colors.BORDER },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   statusText: { flexShrink: 1 },

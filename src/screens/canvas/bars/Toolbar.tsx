@@ -18,6 +18,7 @@ import { ToolButton, type ToolButtonSize } from './ToolButton';
 
 interface ToolbarProps {
   layout: CanvasLayout;
+  isHidden: boolean;
   onArranged: () => void;
 }
 
@@ -28,7 +29,11 @@ function getButtonSize({ isWide, isShort }: CanvasLayout): ToolButtonSize {
   return isShort ? 'shortRail' : 'rail';
 }
 
-export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
+export function Toolbar({
+  layout,
+  isHidden,
+  onArranged,
+}: ToolbarProps): ReactElement {
   const {
     map,
     tool,
@@ -67,49 +72,51 @@ export function Toolbar({ layout, onArranged }: ToolbarProps): ReactElement {
 
   return (
     <>
-      <FloatingBar
-        role="toolbar"
-        aria-label="Tools"
-        onLayout={layout.onToolbarLayout}
-        style={layout.isWide ? styles.rail : styles.bar}
-      >
-        <ToolButton
-          {...editToolProps}
-          icon={Plus}
-          label="Add"
-          isTinted
-          onPress={startAdding}
-        />
-        <ToolButton
-          {...editToolProps}
-          icon={Type}
-          label="Text"
-          isActive={tool === 'text'}
-          onPress={() => selectTool(tool === 'text' ? 'select' : 'text')}
-        />
-        <ToolButton
-          {...editToolProps}
-          icon={PenLine}
-          label="Pen"
-          isActive={isDrawing}
-          onPress={() => selectTool(isDrawing ? 'select' : 'pen')}
-        />
-        <ToolButton
-          {...editToolProps}
-          icon={Orbit}
-          label="Arrange"
-          onPress={arrangeSystems}
-        />
-        <ToolButton
-          size={size}
-          icon={History}
-          label="Review"
-          isActive={isReviewing}
-          onPress={
-            isReviewing ? closePanel : () => openPanel({ kind: 'reviews' })
-          }
-        />
-      </FloatingBar>
+      {!isHidden && (
+        <FloatingBar
+          role="toolbar"
+          aria-label="Tools"
+          onLayout={layout.onToolbarLayout}
+          style={layout.isWide ? styles.rail : styles.bar}
+        >
+          <ToolButton
+            {...editToolProps}
+            icon={Plus}
+            label="Add"
+            isTinted
+            onPress={startAdding}
+          />
+          <ToolButton
+            {...editToolProps}
+            icon={Type}
+            label="Text"
+            isActive={tool === 'text'}
+            onPress={() => selectTool(tool === 'text' ? 'select' : 'text')}
+          />
+          <ToolButton
+            {...editToolProps}
+            icon={PenLine}
+            label="Pen"
+            isActive={isDrawing}
+            onPress={() => selectTool(isDrawing ? 'select' : 'pen')}
+          />
+          <ToolButton
+            {...editToolProps}
+            icon={Orbit}
+            label="Arrange"
+            onPress={arrangeSystems}
+          />
+          <ToolButton
+            size={size}
+            icon={History}
+            label="Review"
+            isActive={isReviewing}
+            onPress={
+              isReviewing ? closePanel : () => openPanel({ kind: 'reviews' })
+            }
+          />
+        </FloatingBar>
+      )}
       <AddSystemPopover
         isOpen={isAdding && !isReadOnly}
         layout={layout}

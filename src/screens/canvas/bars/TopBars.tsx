@@ -8,7 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import { AccessBanner } from '../../../components/access/AccessBanner';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
+import { colors, FLOATING_SHADOW } from '../../../constants/theme';
 import type { Observable } from '../../../domain/ObservableValue';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { SaveStatus } from '../../../storage/MapLibrary';
 import { useCanvas } from '../CanvasContext';
 import { ReviewBar } from '../reviews/ReviewBar';
@@ -22,22 +24,36 @@ interface TopBarsProps {
   onExport: () => void;
 }
 
+/** The window width, at the default text size, that fits the banner between the two bars. */
+const MIN_INLINE_BANNER_WIDTH = 800;
+
 export function TopBars({
   layout,
   saveStatus,
   onExport,
 }: TopBarsProps): ReactElement {
   const navigation = useNavigation();
-  const { map, isReadOnly, canUndo, canRedo, undoEdit, redoEdit } = useCanvas();
+  const { map, panel, isReadOnly, canUndo, canRedo, undoEdit, redoEdit } =
+    useCanvas();
+  const { fontScale } = useWindowLayout();
   const { top, left, right } = layout.margins;
   const reviewBar = map.reviews?.length ? (
     <ReviewBar reviews={map.reviews} />
   ) : null;
 
+  // In landscape, height is scarcer than the width between the two bars.
+  const isLandscape = layout.width > layout.height;
+  const isBannerInline =
+    isLandscape &&
+    !reviewBar &&
+    layout.width >= MIN_INLINE_BANNER_WIDTH * fontScale;
+  // Above a sheet, the banner would cover what is left of the map.
+  const isBannerBelow = !isBannerInline && (layout.isWide || !panel);
+
   const titleControls = (
     <>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-      <TitleButton saveStatus={saveStatus} />
+      <TitleButton saveStatus={saveStatus} canGrow={!layout.isWide} />
     </>
   );
   const historyControls = (
@@ -65,7 +81,10 @@ export function TopBars({
       {layout.isWide ? (
         <View style={styles.row}>
           <FloatingBar style={styles.titleBar}>{titleControls}</FloatingBar>
-          {reviewBar}
+          {isLandscape && reviewBar}
+          {isBannerInline && (
+            <AccessBanner style={[styles.banner, styles.inlineBanner]} />
+          )}
           <FloatingBar>
             {historyControls}
             <BarDivider />
@@ -78,16 +97,18 @@ export function TopBars({
           </FloatingBar>
         </View>
       ) : (
-        <>
-          <FloatingBar>
-            {titleControls}
-            {historyControls}
-            <IconButton icon={Share} label="Export" onPress={onExport} />
-          </FloatingBar>
-          {reviewBar && <View style={styles.centeredRow}>{reviewBar}</View>}
-        </>
+        <FloatingBar>
+          {titleControls}
+          {historyControls}
+          <IconButton icon={Share} label="Export" onPress={onExport} />
+        </FloatingBar>
       )}
-      <AccessBanner style={styles.banner} />
+      {reviewBar && !isLandscape && (
+        <View style={styles.centeredRow}>{reviewBar}</View>
+      )}
+      {isBannerBelow && (
+        <AccessBanner style={[styles.banner, styles.lowerBanner]} />
+      )}
     </View>
   );
 }
@@ -96,6 +117,7 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', gap: BAR_GAP, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: BAR_GAP,
     pointerEvents: 'box-none',
@@ -106,5 +128,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   titleBar: { flexShrink: 1, minWidth: 152, maxWidth: 400 },
-  banner: { alignSelf: 'center', width: '100%', maxWidth: 480 },
+  banner: {
+    borderColor: colors.BORDER,
+    backgroundColor: colors.SURFACE,
+    boxShadow: FLOATING_SHADOW,
+  },
+  lowerBanner: { alignSelf: 'center', width: '100%', maxWidth: 480 },
+  inlineBanner: { width: 480, flexShrink: 1 },
 });

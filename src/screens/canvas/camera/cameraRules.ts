@@ -5,7 +5,7 @@ import { getNewNoteBounds } from '../notePlacement';
 import { getSelection, type Panel } from '../panel';
 import { getPanelInsets, type PanelSide } from '../panels/panelGeometry';
 import type { ViewInsets } from '../surface/surfaceTypes';
-import { getRevealingViewport } from '../surface/viewport';
+import { getRevealingViewport, type ViewSize } from '../surface/viewport';
 import type { CanvasLayout } from '../useCanvasLayout';
 
 /** How far the view zooms out to keep the whole map beside a panel. */
@@ -54,6 +54,14 @@ function isInView(
   return getRevealingViewport(viewport, bounds, insets, layout) === viewport;
 }
 
+export function isInWindow(
+  bounds: Bounds,
+  viewport: Viewport,
+  size: ViewSize,
+): boolean {
+  return getRevealingViewport(viewport, bounds, NO_INSETS, size) === viewport;
+}
+
 function isNewNodePanel(panel: Panel | null): boolean {
   return panel?.kind === 'node' && panel.isNew === true;
 }
@@ -70,7 +78,7 @@ function findWholeMapViewport(
     insets,
     layout,
   );
-  return isInView(scene.bounds, NO_INSETS, input) &&
+  return isInWindow(scene.bounds, viewport, layout) &&
     movedViewport.zoom >= MIN_ZOOM_RATIO * viewport.zoom
     ? movedViewport
     : undefined;

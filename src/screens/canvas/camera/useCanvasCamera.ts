@@ -8,6 +8,7 @@ import {
 import { getBoundsSize } from '../../../diagram/geometry';
 import { DEFAULT_VIEWPORT } from '../../../domain/createEcomap';
 import type { Viewport } from '../../../domain/ecomap';
+import { getHint, HINT_HEIGHT } from '../bars/CanvasHint';
 import { useCanvas } from '../CanvasContext';
 import { getPanelInsets, type PanelSide } from '../panels/panelGeometry';
 import type { CanvasSurfaceHandle } from '../surface/surfaceTypes';
@@ -20,6 +21,7 @@ import {
   getSelectionBounds,
   isSameViewport,
 } from './cameraRules';
+import { useFitOnResize } from './useFitOnResize';
 
 export interface CanvasCamera {
   surfaceRef: RefObject<CanvasSurfaceHandle | null>;
@@ -37,7 +39,13 @@ export function useCanvasCamera(
   layout: CanvasLayout,
   storedViewport: Viewport,
 ): CanvasCamera {
-  const { scene, panel, comparison } = useCanvas();
+  const canvas = useCanvas();
+  const { scene, panel, comparison } = canvas;
+  const hintHeight = getHint(canvas) === undefined ? 0 : HINT_HEIGHT;
+  const fitInsets = {
+    ...layout.barInsets,
+    bottom: layout.barInsets.bottom + hintHeight,
+  };
   const surfaceRef = useRef<CanvasSurfaceHandle>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   const [fitRequestCount, setFitRequestCount] = useState(0);
@@ -46,7 +54,7 @@ export function useCanvasCamera(
     // A map that still has the default viewport has never been shown, so it opens fitted.
     setInitialViewport(
       isSameViewport(storedViewport, DEFAULT_VIEWPORT)
-        ? getFittingViewport(scene.bounds, layout.barInsets, layout)
+        ? getFittingViewport(scene.bounds, fitInsets, layout)
         : storedViewport,
     );
   }
@@ -74,7 +82,7 @@ export function useCanvasCamera(
       : getSelectionBounds(scene, panel);
 
   function fitMap(): void {
-    surfaceRef.current?.fitBounds(scene.bounds, insets);
+    surfaceRef.current?.fitBounds(scene.bounds, panel ? insets : fitInsets);
   }
 
   const handleFitRequest = useEffectEvent(fitMap);
@@ -83,6 +91,8 @@ export function useCanvasCamera(
       handleFitRequest();
     }
   }, [fitRequestCount]);
+
+  useFitOnResize(surfaceRef, scene.bounds, layout);
 
   /** Set while a sheet or the keyboard has pushed the view aside. */
   const displacement = useRef<{ resting: Viewport; displaced: Viewport }>(null);

@@ -66,7 +66,7 @@ export function ExportOptions({
       />
       <View>
         <SwitchRow
-          label="Include legend"
+          label="Include the legend"
           description={
             isSummary
               ? 'A written summary has no legend.'

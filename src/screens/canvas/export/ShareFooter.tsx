@@ -1,12 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Info from 'lucide-react-native/icons/info';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { InlineNotice } from '../../../components/common/InlineNotice';
 import { colors, radii } from '../../../constants/theme';
 import type { PreparedExport } from '../../../export/prepareExport';
 import {
@@ -22,32 +19,9 @@ interface ShareFooterProps {
   onShare: () => void;
 }
 
-interface NoticeProps {
-  icon: LucideIcon;
-  message: string;
-  color: string;
-  fill: string;
-}
-
 const PIXEL_LIMIT_MESSAGE = `This ecomap covers a very large area, so the PNG is reduced to ${
   MAX_PNG_PIXEL_COUNT / 1_000_000
 } megapixels. Choose PDF or SVG to keep every detail.`;
-
-function Notice({
-  icon: Icon,
-  message,
-  color,
-  fill,
-}: NoticeProps): ReactElement {
-  return (
-    <View role="alert" style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon size={16} color={color} />
-      <AppText variant="caption" color={color} style={styles.noticeText}>
-        {message}
-      </AppText>
-    </View>
-  );
-}
 
 function ProgressBar({ progress }: { progress: number }): ReactElement {
   const percentage = Math.round(progress * 100);
@@ -85,21 +59,9 @@ export function ShareFooter({
   return (
     <View style={styles.container}>
       {status.kind === 'encoding' && <ProgressBar progress={status.progress} />}
-      {isFailed && (
-        <Notice
-          icon={CircleAlert}
-          message={status.message}
-          color={colors.DANGER}
-          fill={colors.DANGER_TINT}
-        />
-      )}
+      {isFailed && <InlineNotice kind="error" message={status.message} />}
       {isReduced && !isFailed && (
-        <Notice
-          icon={Info}
-          message={PIXEL_LIMIT_MESSAGE}
-          color={colors.WARNING_TEXT}
-          fill={colors.NOTE}
-        />
+        <InlineNotice kind="warning" message={PIXEL_LIMIT_MESSAGE} />
       )}
       <Button
         label={labels[status.kind]}
@@ -114,13 +76,6 @@ export function ShareFooter({
 
 const styles = StyleSheet.create({
   container: { paddingTop: 16, gap: 8 },
-  notice: {
-    padding: 10,
-    borderRadius: radii.BUTTON,
-    flexDirection: 'row',
-    gap: 8,
-  },
-  noticeText: { flex: 1 },
   // It sits in the top padding, so that showing it does not resize the sheet.
   track: {
     position: 'absolute',

@@ -7,12 +7,16 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../../components/common/AppText';
+import {
+  AppText,
+  MAX_COMPACT_FONT_SCALE,
+} from '../../../components/common/AppText';
+import { MODAL_ORIENTATIONS } from '../../../components/common/Dialog';
 import { IconButton } from '../../../components/common/IconButton';
 import { ANIMATION_DURATION_MS, colors, radii } from '../../../constants/theme';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 
 interface SheetFrameProps extends PropsWithChildren {
@@ -57,7 +61,11 @@ function Header(): ReactElement {
       <View style={styles.grabberRow}>
         <View style={styles.grabber} />
       </View>
-      <AppText role="heading" variant="section" maxFontSizeMultiplier={1.5}>
+      <AppText
+        role="heading"
+        variant="section"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {TITLE}
       </AppText>
       <IconButton icon={X} label="Close export" onPress={() => close()} />
@@ -65,7 +73,7 @@ function Header(): ReactElement {
   );
 }
 
-/** A modal bottom sheet as tall as its children, which must shrink to the window. */
+/** A bottom sheet as tall as its children, which must shrink to the window. The Modal holds the focus. */
 export function SheetFrame({
   maxWidth,
   onClose,
@@ -76,53 +84,60 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const isCompact = height < COMPACT_HEIGHT;
   const closeSheet = (): void => sheetRef.current?.close();
-  useBackButton(closeSheet);
 
   return (
-    <View
-      role="dialog"
-      aria-modal
+    <Modal
       aria-label={TITLE}
-      onAccessibilityEscape={closeSheet}
-      style={StyleSheet.absoluteFill}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={MODAL_ORIENTATIONS}
+      onRequestClose={closeSheet}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        enablePanDownToClose
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
-        // Only the header drags the sheet, which leaves the content free to scroll.
-        enableContentPanningGesture={false}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Header}
-        onClose={onClose}
-        style={{
-          marginHorizontal: Math.max(
-            (width - maxWidth) / 2,
-            insets.left,
-            insets.right,
-          ),
-        }}
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView
+        // A flattened view gets no escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={closeSheet}
       >
-        <BottomSheetView
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          // Only the header drags the sheet, which leaves the content free to scroll.
+          enableContentPanningGesture={false}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Header}
+          onClose={onClose}
           style={{
-            maxHeight: height - insets.top - TOP_GAP - HEADER_HEIGHT,
-            paddingHorizontal: screenMargin,
-            paddingBottom: Math.max(
-              insets.bottom,
-              isCompact ? 12 : screenMargin,
+            marginHorizontal: Math.max(
+              (width - maxWidth) / 2,
+              insets.left,
+              insets.right,
             ),
           }}
         >
-          {children}
-        </BottomSheetView>
-      </BottomSheet>
-    </View>
+          <BottomSheetView
+            style={{
+              maxHeight: height - insets.top - TOP_GAP - HEADER_HEIGHT,
+              paddingHorizontal: screenMargin,
+              paddingBottom: Math.max(
+                insets.bottom,
+                isCompact ? 12 : screenMargin,
+              ),
+            }}
+          >
+            {children}
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

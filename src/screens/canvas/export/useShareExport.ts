@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useGraphics } from '../../../contexts/AppStateContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { encodeFile } from '../../../export/encodeFile';
@@ -71,9 +70,7 @@ export function useShareExport(): ShareExport {
       }
       setStatus({ kind: 'idle' });
     } catch {
-      const message = FAILURE_MESSAGES[step];
-      setStatus({ kind: 'failed', message });
-      AccessibilityInfo.announceForAccessibility(message);
+      setStatus({ kind: 'failed', message: FAILURE_MESSAGES[step] });
     }
   }
 

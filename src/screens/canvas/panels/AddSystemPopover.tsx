@@ -1,5 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Dialog } from '../../../components/common/Dialog';
+import { AccessibilityInfo } from 'react-native';
+import {
+  Dialog,
+  type DialogPlacement,
+} from '../../../components/common/Dialog';
 import { Grid } from '../../../components/common/Grid';
 import { useGraphics } from '../../../contexts/AppStateContext';
 import { applyAutoLayout } from '../../../diagram/layout/autoLayout';
@@ -20,6 +24,17 @@ interface AddSystemPopoverProps {
 }
 
 const TITLE = 'Add a system';
+
+function getPlacement({
+  isWide,
+  isShort,
+  barInsets,
+}: CanvasLayout): DialogPlacement {
+  if (!isWide) {
+    return 'sheet';
+  }
+  return isShort ? 'center' : { popoverLeft: barInsets.left };
+}
 
 /** The category picker. */
 export function AddSystemPopover({
@@ -46,6 +61,10 @@ export function AddSystemPopover({
       )
     ) {
       openPanel({ kind: 'node', id, isNew: true });
+      // iOS returns the screen reader's cursor to the Add button when the dialog closes.
+      AccessibilityInfo.announceForAccessibility(
+        'System added. Its editor is open.',
+      );
     }
   }
 
@@ -61,6 +80,7 @@ export function AddSystemPopover({
           <CategoryTile
             key={category}
             category={category}
+            isCompact={layout.isShort}
             onPress={() =>
               category === 'custom' ? setIsCustom(true) : addSystem(category)
             }
@@ -73,10 +93,7 @@ export function AddSystemPopover({
   return (
     <Dialog
       label={TITLE}
-      placement={
-        layout.isWide ? { popoverLeft: layout.barInsets.left } : 'sheet'
-      }
-      isPersistent={isCustom}
+      placement={getPlacement(layout)}
       onClose={closePopover}
     >
       {isOpen && content}

@@ -12,9 +12,11 @@ const ZERO_WIDTH_SPACE = '\u200B';
 
 export function CategoryTile({
   category,
+  isCompact,
   onPress,
 }: {
   category: Category;
+  isCompact: boolean;
   onPress: () => void;
 }): ReactElement {
   const label = category === 'custom' ? 'Custom…' : CATEGORY_NAMES[category];
@@ -23,7 +25,11 @@ export function CategoryTile({
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.tile,
+        isCompact && styles.compact,
+        pressed && styles.pressed,
+      ]}
     >
       <View
         style={[
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  compact: { paddingVertical: 6, gap: 4 },
   pressed: { backgroundColor: colors.BACKGROUND },
   iconBackdrop: {
     width: 40,

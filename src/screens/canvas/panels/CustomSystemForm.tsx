@@ -3,6 +3,7 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { DialogContent } from '../../../components/common/DialogContent';
+import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { fieldSchemas } from '../../../domain/schema';
@@ -25,6 +26,7 @@ export function CustomSystemForm({
     mode: 'onChange',
     defaultValues: { customName: '' },
   });
+  useReportUnsavedText(formState.isDirty);
   const submitForm = handleSubmit(({ customName }) =>
     onSave(customName.trim()),
   );

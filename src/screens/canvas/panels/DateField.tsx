@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { FieldError } from '../../../components/common/FieldError';
 import { TextField } from '../../../components/common/TextField';
-import { colors } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { getCalendarDate, isCalendarDate } from '../../../domain/dates';
 
 const PARTS = [
-  { name: 'day', label: 'Day', maxLength: 2 },
-  { name: 'month', label: 'Month', maxLength: 2 },
-  { name: 'year', label: 'Year', maxLength: 4 },
+  { name: 'day', label: 'Day', maxLength: 2, minWidth: 52 },
+  { name: 'month', label: 'Month', maxLength: 2, minWidth: 52 },
+  { name: 'year', label: 'Year', maxLength: 4, minWidth: 68 },
 ] as const;
 
 type DateParts = Record<(typeof PARTS)[number]['name'], string>;
@@ -43,6 +43,7 @@ export function DateField({
   isReadOnly,
 }: DateFieldProps): ReactElement {
   const { clock } = useServices();
+  const { fontScale } = useWindowDimensions();
   const [parts, setParts] = useState(splitDate(initialDate));
   const typedDate = joinDate(parts);
 
@@ -58,8 +59,11 @@ export function DateField({
     <View role="group" aria-label={label} style={styles.group}>
       <AppText variant="bodyStrong">{label}</AppText>
       <View style={styles.row}>
-        {PARTS.map(({ name, ...part }) => (
-          <View key={name} style={name === 'year' ? styles.year : styles.part}>
+        {PARTS.map(({ name, minWidth, ...part }) => (
+          <View
+            key={name}
+            style={[styles.part, { flexBasis: minWidth * fontScale }]}
+          >
             <TextField
               {...part}
               inputMode="numeric"
@@ -81,9 +85,7 @@ export function DateField({
         )}
       </View>
       {typedDate !== undefined && !isCalendarDate(typedDate) && (
-        <AppText role="alert" variant="caption" color={colors.DANGER}>
-          Enter a real day, month and four-digit year.
-        </AppText>
+        <FieldError message="Enter a real day, month and four-digit year." />
       )}
     </View>
   );
@@ -97,6 +99,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: 8,
   },
-  part: { flex: 2, minWidth: 56 },
-  year: { flex: 3, minWidth: 72 },
+  part: { flexGrow: 1 },
 });

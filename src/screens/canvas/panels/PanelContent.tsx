@@ -2,7 +2,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import {
+  AppText,
+  MAX_COMPACT_FONT_SCALE,
+} from '../../../components/common/AppText';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { IconButton } from '../../../components/common/IconButton';
 import { colors } from '../../../constants/theme';
@@ -31,7 +34,11 @@ export function PanelContent({
     <>
       <View style={styles.header}>
         <View ref={titleRef} accessible role="heading" style={styles.title}>
-          <AppText variant="header" numberOfLines={2}>
+          <AppText
+            variant="header"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         </View>
@@ -51,9 +58,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: 8,
+    paddingBottom: 4,
     paddingLeft: 16,
     paddingRight: 8,
   },
   title: { flex: 1 },
-  body: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16, gap: 12 },
+  body: { paddingHorizontal: 16, paddingBottom: 16, gap: 12 },
 });

@@ -68,6 +68,8 @@ export function PanelHost({
     <FloatingBar
       role="region"
       aria-label="Editor"
+      // A flattened view gets no escape gesture.
+      collapsable={false}
       onAccessibilityEscape={closePanel}
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
       style={[

@@ -10,6 +10,10 @@ const MAX_SHEET_HEIGHT_SHARE = 0.55;
 const MIN_VISIBLE_HEIGHT = 120;
 const MIN_SHEET_HEIGHT = 160;
 
+function getCardBottom({ margins, keyboardHeight }: CanvasLayout): number {
+  return Math.max(margins.bottom, keyboardHeight + BAR_GAP);
+}
+
 export function getPanelStyle(
   layout: CanvasLayout,
   side: PanelSide,
@@ -30,7 +34,7 @@ export function getPanelStyle(
       paddingBottom: keyboardHeight > 0 ? 0 : margins.bottom,
     };
   }
-  const bottom = Math.max(margins.bottom, keyboardHeight + BAR_GAP);
+  const bottom = getCardBottom(layout);
   // Above the keyboard in a short window, the card needs the top bars' height too.
   const top = isShort && keyboardHeight > 0 ? margins.top : barInsets.top;
   return {
@@ -47,9 +51,16 @@ export function getPanelInsets(
   side: PanelSide,
   panelHeight: number,
 ): ViewInsets {
-  const { barInsets, keyboardHeight } = layout;
+  const { width, height, barInsets, keyboardHeight } = layout;
   if (side === 'bottom') {
     return { ...barInsets, bottom: keyboardHeight + panelHeight + BAR_GAP };
+  }
+  // On a tablet in portrait, there is usually more room above the card than beside it.
+  const cardInset = getCardBottom(layout) + panelHeight + BAR_GAP;
+  const heightAbove = height - barInsets.top - cardInset;
+  const widthBeside = width - barInsets.left - barInsets.right - CARD_WIDTH;
+  if (height > width && heightAbove > widthBeside) {
+    return { ...barInsets, bottom: cardInset };
   }
   return {
     ...barInsets,

@@ -76,7 +76,11 @@ export function ReviewList(): ReactElement {
                 <View key={review.id} style={styles.row}>
                   <View style={styles.text}>
                     <AppText variant="bodyStrong">{label}</AppText>
-                    <AppText variant="caption" color={colors.TEXT_MUTED}>
+                    <AppText
+                      variant="caption"
+                      numberOfLines={1}
+                      color={colors.TEXT_MUTED}
+                    >
                       {[
                         formatCount(review.state.nodes.length, 'system'),
                         review.author,
@@ -115,7 +119,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 4,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderTopColor: colors.BORDER,
   },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Dialog } from '../../../components/common/Dialog';
 import { MAP_FILE_ERROR_TITLE } from '../../../domain/MapFileError';
 import type { Template } from '../../../domain/templates';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { TemplateList } from '../templates/TemplateList';
 import { DeleteConfirmation } from './DeleteConfirmation';
 import { FileFailures } from './FileFailures';
@@ -33,6 +34,9 @@ export function LibraryDialog({
   onSelectTemplate,
   onCreated,
 }: LibraryDialogProps): ReactElement {
+  const { isWide } = useWindowLayout();
+  const cardPlacement = dialog.state?.kind === 'templates' ? 'wide' : 'center';
+
   function renderContent(state: DialogState): ReactElement {
     switch (state.kind) {
       case 'newMap':
@@ -69,7 +73,7 @@ export function LibraryDialog({
   return (
     <Dialog
       label={dialog.state ? LABELS[dialog.state.kind] : ''}
-      isPersistent={dialog.isFormOpen}
+      placement={isWide ? cardPlacement : 'sheet'}
       onClose={dialog.close}
       onHidden={dialog.handleHidden}
     >

@@ -13,7 +13,6 @@ import { MAP_FILE_ERROR_TITLE } from '../../../domain/MapFileError';
 import { useRequireAccess } from '../../../hooks/useRequireAccess';
 import type { LibraryEntry } from '../../../storage/MapLibrary';
 import { ActionRow } from './ActionRow';
-import { TaskError } from './TaskError';
 import { useDialogTask } from './useDialogTask';
 import type { EntryDialogProps } from './useLibraryDialog';
 import { useShareFile } from './useShareFile';
@@ -27,7 +26,7 @@ function describeEntry(entry: LibraryEntry): string | undefined {
     case 'indexing':
       return undefined;
     case 'ready':
-      return entry.isConflictCopy
+      return entry.hasConflict
         ? 'This ecomap was changed in two places, so both versions were kept. Look at each, then delete or rename one.'
         : `Updated ${formatLongDate(entry.updatedAt)}`;
   }
@@ -69,54 +68,45 @@ export function MapActions({ entry, dialog }: EntryDialogProps): ReactElement {
   }
 
   return (
-    <>
-      <TaskError message={task.errorMessage} />
-      <DialogContent
-        title={entry.status === 'unreadable' ? MAP_FILE_ERROR_TITLE : title}
-        message={describeEntry(entry)}
-        actions={[
-          {
-            label: 'Close',
-            variant: 'neutral',
-            isBusy: task.isBusy,
-            onPress: dialog.close,
-          },
-        ]}
-      >
-        <View>
-          {entry.status === 'ready' && (
-            <>
-              <ActionRow
-                icon={Pencil}
-                label="Rename"
-                isDisabled={task.isBusy}
-                onPress={startRename}
-              />
-              <ActionRow
-                icon={Copy}
-                label="Duplicate"
-                isDisabled={task.isBusy}
-                onPress={duplicateMap}
-              />
-            </>
-          )}
-          {entry.status !== 'downloading' && (
+    <DialogContent
+      title={entry.status === 'unreadable' ? MAP_FILE_ERROR_TITLE : title}
+      message={describeEntry(entry)}
+      errorMessage={task.errorMessage}
+      closeAction={{ isDisabled: task.isBusy, onPress: dialog.close }}
+    >
+      <View>
+        {entry.status === 'ready' && (
+          <>
             <ActionRow
-              icon={Share}
-              label="Share file"
+              icon={Pencil}
+              label="Rename"
               isDisabled={task.isBusy}
-              onPress={startShare}
+              onPress={startRename}
             />
-          )}
+            <ActionRow
+              icon={Copy}
+              label="Duplicate"
+              isDisabled={task.isBusy}
+              onPress={duplicateMap}
+            />
+          </>
+        )}
+        {entry.status !== 'downloading' && (
           <ActionRow
-            icon={Trash}
-            label="Delete"
-            color={colors.DANGER}
+            icon={Share}
+            label="Share file"
             isDisabled={task.isBusy}
-            onPress={() => dialog.open({ kind: 'delete', entry })}
+            onPress={startShare}
           />
-        </View>
-      </DialogContent>
-    </>
+        )}
+        <ActionRow
+          icon={Trash}
+          label="Delete"
+          color={colors.DANGER}
+          isDisabled={task.isBusy}
+          onPress={() => dialog.open({ kind: 'delete', entry })}
+        />
+      </View>
+    </DialogContent>
   );
 }

@@ -3,6 +3,7 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { CenterTypeChips } from '../../../components/common/CenterTypeChips';
+import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { MemberFields } from '../../../components/common/MemberFields';
 import { useGraphics, useLibrary } from '../../../contexts/AppStateContext';
@@ -52,6 +53,9 @@ export function NewMapForm({
   const { field: centerType } = useController({ control, name: 'centerType' });
   const { field: members } = useController({ control, name: 'centerMembers' });
   const isFamily = centerType.value === 'family';
+  useReportUnsavedText(
+    formState.dirtyFields.centerLabel === true || members.value.length > 0,
+  );
 
   const submitForm = handleSubmit(center =>
     task.runTask(async () => {

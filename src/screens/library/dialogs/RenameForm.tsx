@@ -2,6 +2,7 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { useLibrary, useSettings } from '../../../contexts/AppStateContext';
 import { useShowToast } from '../../../contexts/ToastContext';
@@ -23,6 +24,7 @@ export function RenameForm({ entry, dialog }: EntryDialogProps): ReactElement {
     mode: 'onChange',
     defaultValues: { title: hideLibraryDetails ? '' : entry.unmarkedTitle },
   });
+  useReportUnsavedText(formState.isDirty);
 
   const submitForm = handleSubmit(({ title }) =>
     task.runTask(async () => {

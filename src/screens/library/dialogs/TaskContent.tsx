@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { ButtonProps } from '../../../components/common/Button';
 import { DialogContent } from '../../../components/common/DialogContent';
-import { TaskError } from './TaskError';
 import type { DialogTask } from './useDialogTask';
 
 interface TaskContentProps {
@@ -20,20 +19,18 @@ export function TaskContent({
   ...props
 }: PropsWithChildren<TaskContentProps>): ReactElement {
   return (
-    <>
-      <TaskError message={task.errorMessage} />
-      <DialogContent
-        {...props}
-        actions={[
-          {
-            label: 'Cancel',
-            variant: 'neutral',
-            isDisabled: task.isBusy,
-            onPress: onCancel,
-          },
-          { ...confirmAction, isBusy: task.isBusy },
-        ]}
-      />
-    </>
+    <DialogContent
+      {...props}
+      errorMessage={task.errorMessage}
+      actions={[
+        {
+          label: 'Cancel',
+          variant: 'neutral',
+          isDisabled: task.isBusy,
+          onPress: onCancel,
+        },
+        { ...confirmAction, isBusy: task.isBusy },
+      ]}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { MapFileError } from '../../../domain/MapFileError';
 
 export interface DialogTask {
@@ -40,7 +40,6 @@ export function useDialogTask(): DialogTask {
       // Makes room for the message in a short window.
       Keyboard.dismiss();
       setStatus({ isBusy: false, errorMessage });
-      AccessibilityInfo.announceForAccessibility(errorMessage);
     }
   }
 

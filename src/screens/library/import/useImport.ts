@@ -12,6 +12,9 @@ import {
 } from './useFilePickerImport';
 import { useIncomingFiles } from './useIncomingFiles';
 
+/** iOS cannot present a dialog until one on the closing screen is gone. */
+const MODAL_DISMISSAL_MS = 500;
+
 /** Shows the outcome of picked and incoming files. */
 export function useImport(
   dialog: LibraryDialogController,
@@ -39,10 +42,14 @@ export function useImport(
     if (singleKey !== null && isMapOnScreen(singleKey)) {
       return;
     }
+    const delayMs = navigation.isFocused() ? 0 : MODAL_DISMISSAL_MS;
     navigation.popTo(routeNames.LIBRARY);
     clearSearch();
     if (failures.length > 0) {
-      dialog.open({ kind: 'fileFailures', failures, importedCount });
+      setTimeout(
+        () => dialog.open({ kind: 'fileFailures', failures, importedCount }),
+        delayMs,
+      );
       return;
     }
     dialog.close();

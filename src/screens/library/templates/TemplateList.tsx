@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { DialogContent } from '../../../components/common/DialogContent';
+import { Grid } from '../../../components/common/Grid';
 import { colors } from '../../../constants/theme';
 import { BUNDLED_TEMPLATES } from '../../../domain/bundledTemplates';
 import type { Template } from '../../../domain/templates';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { TemplateButton } from './TemplateButton';
 import { TemplatePreview } from './TemplatePreview';
 
@@ -13,17 +15,23 @@ interface TemplateListProps {
   onClose: () => void;
 }
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 export function TemplateList({
   onSelect,
   onClose,
 }: TemplateListProps): ReactElement {
+  const { isWide, fontScale } = useWindowLayout();
   return (
     <DialogContent
       title="Templates"
       message="Each one sets out the usual systems. You rename them and draw the connections."
-      actions={[{ label: 'Close', variant: 'neutral', onPress: onClose }]}
+      closeAction={{ onPress: onClose }}
     >
-      <View style={styles.list}>
+      <Grid
+        columnCount={isWide && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? 2 : 1}
+        gap={8}
+      >
         {BUNDLED_TEMPLATES.map(template => (
           <TemplateButton
             key={template.id}
@@ -42,14 +50,19 @@ export function TemplateList({
             </View>
           </TemplateButton>
         ))}
-      </View>
+      </Grid>
     </DialogContent>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 8 },
-  row: { padding: 8, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    flexGrow: 1,
+    padding: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   text: { flex: 1, paddingVertical: 4, gap: 4 },
   // Clears the lock badge.
   name: { marginRight: 28 },
