@@ -75,10 +75,19 @@ export function AccessBanner({
           </AppText>
         </View>
         {content.action === 'seePlans' && (
-          <Button label="See plans" variant="link" onPress={openPaywall} />
+          <Button
+            label="See plans"
+            variant="link"
+            onPress={openPaywall}
+            style={styles.action}
+          />
         )}
         {content.action === 'reconnect' && (
-          <ReconnectButton label="Try again" variant="link" />
+          <ReconnectButton
+            label="Try again"
+            variant="link"
+            style={styles.action}
+          />
         )}
       </View>
       {warningDeadline && (
@@ -109,5 +118,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
+  // Yoga ignores the flexBasis of a row's only flexible child.
+  action: { flexShrink: 1 },
   text: { flexGrow: 1, flexShrink: 1, paddingLeft: 12, paddingVertical: 4 },
 });

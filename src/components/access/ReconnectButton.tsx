@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '../common/Button';
 
 /** Asks the store to confirm the cached plan. */
 export function ReconnectButton(
-  props: Pick<ButtonProps, 'label' | 'variant'>,
+  props: Pick<ButtonProps, 'label' | 'variant' | 'style'>,
 ): ReactElement {
   const store = useAccessStore();
   const { billing } = useServices();

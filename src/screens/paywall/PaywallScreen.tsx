@@ -150,7 +150,11 @@ export function PaywallScreen({
           <View style={styles.column}>
             <NoticeCard notice={notice}>
               {notice.kind === 'success' && (
-                <Button label="Done" onPress={navigation.goBack} />
+                <Button
+                  label="Done"
+                  onPress={navigation.goBack}
+                  style={styles.done}
+                />
               )}
             </NoticeCard>
           </View>
@@ -166,5 +170,7 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', gap: 8 },
   text: { textAlign: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // Yoga ignores the flexBasis of a row's only flexible child.
+  done: { flexShrink: 1 },
   footer: { paddingTop: 8 },
 });

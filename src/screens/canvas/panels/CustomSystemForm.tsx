@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { DialogContent } from '../../../components/common/DialogContent';
 import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
@@ -26,7 +26,7 @@ export function CustomSystemForm({
     mode: 'onChange',
     defaultValues: { customName: '' },
   });
-  useReportUnsavedText(formState.isDirty);
+  useReportUnsavedText(useWatch({ control, name: 'customName' }) !== '');
   const submitForm = handleSubmit(({ customName }) =>
     onSave(customName.trim()),
   );

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { CenterTypeChips } from '../../../components/common/CenterTypeChips';
 import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
@@ -53,9 +53,8 @@ export function NewMapForm({
   const { field: centerType } = useController({ control, name: 'centerType' });
   const { field: members } = useController({ control, name: 'centerMembers' });
   const isFamily = centerType.value === 'family';
-  useReportUnsavedText(
-    formState.dirtyFields.centerLabel === true || members.value.length > 0,
-  );
+  const centerLabel = useWatch({ control, name: 'centerLabel' });
+  useReportUnsavedText(centerLabel !== '' || members.value.length > 0);
 
   const submitForm = handleSubmit(center =>
     task.runTask(async () => {

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useReportUnsavedText } from '../../../components/common/DiscardGuard';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { useLibrary, useSettings } from '../../../contexts/AppStateContext';
@@ -19,12 +19,13 @@ export function RenameForm({ entry, dialog }: EntryDialogProps): ReactElement {
   const { hideLibraryDetails } = useSettings();
   const showToast = useShowToast();
   const task = useDialogTask();
+  const initialTitle = hideLibraryDetails ? '' : entry.unmarkedTitle;
   const { control, handleSubmit, formState } = useForm<{ title: string }>({
     resolver,
     mode: 'onChange',
-    defaultValues: { title: hideLibraryDetails ? '' : entry.unmarkedTitle },
+    defaultValues: { title: initialTitle },
   });
-  useReportUnsavedText(formState.isDirty);
+  useReportUnsavedText(useWatch({ control, name: 'title' }) !== initialTitle);
 
   const submitForm = handleSubmit(({ title }) =>
     task.runTask(async () => {
