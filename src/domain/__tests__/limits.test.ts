@@ -33,18 +33,16 @@ function createLargestMap() {
   );
   const ids = ['center', ...nodes.map(({ id }) => id)];
   const connections = ids.flatMap((fromId, index) =>
-    ids
-      .slice(index + 1)
-      .map(toId =>
-        createEntity({
-          fromId,
-          toId,
-          strength: 'conflicted',
-          direction: 'mutual',
-          frequency: 'monthly',
-          label: createText('connectionLabel'),
-        }),
-      ),
+    ids.slice(index + 1).map(toId =>
+      createEntity({
+        fromId,
+        toId,
+        strength: 'conflicted',
+        direction: 'mutual',
+        frequency: 'monthly',
+        label: createText('connectionLabel'),
+      }),
+    ),
   );
   const annotation = { ...placement, strokeWidth: 8, anchorNodeId: ids[1] };
   const points = createList(
