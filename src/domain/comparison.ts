@@ -50,11 +50,19 @@ function quoteText(text: string | null): string {
   return text ? `“${text}”` : 'none';
 }
 
+/** Returns the members of source that other lacks. Two members can have the same text, such as "Son". */
+function listMissingMembers(source: MapState, other: MapState): string[] {
+  const missingMembers = [...source.centerMembers];
+  for (const member of other.centerMembers) {
+    const index = missingMembers.indexOf(member);
+    if (index >= 0) {
+      missingMembers.splice(index, 1);
+    }
+  }
+  return missingMembers;
+}
+
 function listCenterChanges(earlier: MapState, current: MapState): Change[] {
-  const listMissingMembers = (source: MapState, other: MapState): string[] =>
-    source.centerMembers.filter(
-      member => !other.centerMembers.includes(member),
-    );
   const differences = [
     ...describeDifference(
       quoteText(earlier.centerLabel),

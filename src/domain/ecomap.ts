@@ -131,6 +131,6 @@ export interface Ecomap extends MapState, CaseDetails {
   createdAt: string;
   updatedAt: string;
   schemaVersion: number;
-  /** Oldest first. */
+  /** In the order in which they were started. */
   reviews?: Review[];
 }

@@ -16,9 +16,10 @@ export function findConnection(
   firstId: string,
   secondId: string,
 ): Connection | undefined {
-  const pairKey = getPairKey({ fromId: firstId, toId: secondId });
   return state.connections.find(
-    connection => getPairKey(connection) === pairKey,
+    ({ fromId, toId }) =>
+      (fromId === firstId && toId === secondId) ||
+      (fromId === secondId && toId === firstId),
   );
 }
 

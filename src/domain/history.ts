@@ -13,7 +13,27 @@ export function createHistory(map: Ecomap): History {
   return { past: [], present: map, future: [] };
 }
 
-/** Consecutive edits with the same mergeKey, such as keystrokes in a field, form one step. */
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Compares JSON values deeply. An undefined field equals an absent one. */
+function isSameValue(first: unknown, second: unknown): boolean {
+  if (first === second) {
+    return true;
+  }
+  if (!isObject(first) || !isObject(second)) {
+    return false;
+  }
+  return Object.keys({ ...first, ...second }).every(key =>
+    isSameValue(first[key], second[key]),
+  );
+}
+
+/**
+ * Consecutive edits with the same mergeKey, such as keystrokes in a field, form
+ * one step. That step is dropped if it ends with the content that it began with.
+ */
 export function commitEdit(
   history: History,
   map: Ecomap,
@@ -22,11 +42,19 @@ export function commitEdit(
   if (map === history.present) {
     return history;
   }
-  const isMerged = mergeKey !== undefined && mergeKey === history.mergeKey;
-  const past = isMerged
-    ? history.past
-    : [...history.past, history.present].slice(-LIMITS.undoStepCount);
-  return { past, present: map, future: [], mergeKey };
+  if (mergeKey === undefined || mergeKey !== history.mergeKey) {
+    const past = [...history.past, history.present];
+    return {
+      past: past.slice(-LIMITS.undoStepCount),
+      present: map,
+      future: [],
+      mergeKey,
+    };
+  }
+  const stepStart = history.past[history.past.length - 1];
+  return isSameValue(stepStart, { ...map, updatedAt: stepStart.updatedAt })
+    ? { ...undoEdit(history), future: [] }
+    : { ...history, present: map };
 }
 
 export function undoEdit(history: History): History {

@@ -28,7 +28,7 @@ export function formatCount(count: number, noun: string): string {
 
 /**
  * Returns nextText within maxLength code points. The excess comes off the
- * inserted part, so typing into a full field never removes text after the caret.
+ * inserted part, so typing into a full field never removes the text that it has.
  */
 export function limitTextChange(
   previousText: string,
@@ -38,8 +38,8 @@ export function limitTextChange(
   if (countCodePoints(nextText) <= maxLength) {
     return nextText;
   }
-  const previous = Array.from(splitGraphemes(previousText));
-  const next = Array.from(splitGraphemes(nextText));
+  const previous = Array.from(previousText);
+  const next = Array.from(nextText);
   let prefixCount = 0;
   while (
     prefixCount < previous.length &&
@@ -55,7 +55,10 @@ export function limitTextChange(
     previous.pop();
     suffix = next.pop() + suffix;
   }
-  return (
-    truncateText(next.join(''), maxLength - countCodePoints(suffix)) + suffix
+  const prefix = next.slice(0, prefixCount).join('');
+  const insertion = truncateText(
+    next.slice(prefixCount).join(''),
+    maxLength - countCodePoints(prefix + suffix),
   );
+  return prefix + insertion + suffix;
 }

@@ -53,6 +53,11 @@ test.each([
     ['Alvarez family: Mateo, 14 removed'],
   ],
   [
+    'a second member with the same text',
+    updateCenter(map, { centerMembers: [...map.centerMembers, 'Lucía, 8'] }),
+    ['Alvarez family: Lucía, 8 added'],
+  ],
+  [
     'an edited note',
     setAnnotationText(map, 'shift-note', 'On days now.'),
     ['Note “On days now.”: was “Rosa wants day shifts before September.”'],

@@ -1,5 +1,7 @@
 /** @jest-environment node */
 import { createFamilyMap } from '../../../dev/samples/sampleMaps';
+import { updateDetails } from '../edits/mapEdits';
+import { updateNode } from '../edits/nodeEdits';
 import { commitEdit, createHistory, redoEdit, undoEdit } from '../history';
 
 const map = createFamilyMap();
@@ -33,6 +35,43 @@ test('consecutive edits with one mergeKey are one step', () => {
     'key',
   );
   expect(history.past).toEqual([map]);
+});
+
+describe('a merged step that ends where it began', () => {
+  function commitEdits(...edits) {
+    return edits.reduce(
+      (history, edit) => commitEdit(history, edit(history.present), 'key'),
+      createHistory(map),
+    );
+  }
+
+  test.each([
+    [
+      'a label',
+      current => updateNode(current, 'carmen', { label: 'Carme' }),
+      current => updateNode(current, 'carmen', { label: 'Carmen' }),
+    ],
+    [
+      'an optional field',
+      current => updateDetails(current, { author: 'J' }),
+      current => updateDetails(current, { author: undefined }),
+    ],
+    [
+      'a title, at a later time',
+      current => ({ ...current, title: 'A' }),
+      () => ({ ...map, updatedAt: '2027-02-01T00:00:00.000Z' }),
+    ],
+  ])('is dropped for %s', (_name, edit, revert) => {
+    expect(commitEdits(edit, revert)).toEqual(createHistory(map));
+  });
+
+  test('does not merge the next edit into the step before it', () => {
+    let history = commitTitle(createHistory(map), 'A');
+    for (const title of ['AB', 'A', 'AC']) {
+      history = commitTitle(history, title, 'key');
+    }
+    expect(undoEdit(history).present.title).toBe('A');
+  });
 });
 
 test('undo ends a merged step', () => {

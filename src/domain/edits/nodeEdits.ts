@@ -48,13 +48,19 @@ export function addNode(map: Ecomap, newNode: NewNode): Ecomap {
   return { ...map, nodes: [...map.nodes, node] };
 }
 
+/** A label that repeats the old customName follows the new one. */
 export function updateNode(
   map: Ecomap,
   id: string,
   changes: NodeChanges,
 ): Ecomap {
+  const node = map.nodes.find(candidate => candidate.id === id);
+  const allChanges =
+    changes.customName && node?.label === node?.customName
+      ? { label: changes.customName, ...changes }
+      : changes;
   return applyChanges(map, {
-    nodes: updateEntity<SystemNode>(map.nodes, id, changes, nodeSchema),
+    nodes: updateEntity<SystemNode>(map.nodes, id, allChanges, nodeSchema),
   });
 }
 

@@ -2,7 +2,7 @@ import { getCalendarDate } from '../dates';
 import type { Ecomap, Review } from '../ecomap';
 import { LIMITS } from '../limits';
 import { EditError } from './EditError';
-import { assertCapacity } from './entities';
+import { applyChanges, assertCapacity, removeEntities } from './entities';
 
 /** Returns the date of the map's current state: its assessment date, or the day of its last edit. */
 export function getStateDate(map: Ecomap): string {
@@ -19,25 +19,17 @@ export function startReview(
   if (reviews.length >= LIMITS.reviewCount) {
     throw new EditError('reviewCount');
   }
-  const {
-    centerType,
-    centerLabel,
-    centerMembers,
-    nodes,
-    connections,
-    annotations,
-  } = map;
   const review: Review = {
     id,
     date: getStateDate(map),
     author: map.author,
     state: {
-      centerType,
-      centerLabel,
-      centerMembers,
-      nodes,
-      connections,
-      annotations,
+      centerType: map.centerType,
+      centerLabel: map.centerLabel,
+      centerMembers: map.centerMembers,
+      nodes: map.nodes,
+      connections: map.connections,
+      annotations: map.annotations,
     },
   };
   const result = {
@@ -50,7 +42,10 @@ export function startReview(
 }
 
 export function deleteReview(map: Ecomap, id: string): Ecomap {
-  return { ...map, reviews: map.reviews?.filter(review => review.id !== id) };
+  return applyChanges(map, {
+    reviews:
+      map.reviews && removeEntities(map.reviews, review => review.id === id),
+  });
 }
 
 /** Returns the map as it was at a review, with the reviews that precede it. */

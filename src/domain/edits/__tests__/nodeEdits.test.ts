@@ -67,6 +67,23 @@ test('an update keeps unknown fields', () => {
   ).toBe(1);
 });
 
+describe('a new custom name', () => {
+  function renameCustomNode(label) {
+    const node = { id: 'new', category: 'custom', customName: 'Court', label };
+    return updateNode(addNode(map, node), 'new', {
+      customName: 'Probation',
+    }).nodes.at(-1);
+  }
+
+  test('replaces a label that repeats the old one', () => {
+    expect(renameCustomNode('Court').label).toBe('Probation');
+  });
+
+  test('leaves a chosen label', () => {
+    expect(renameCustomNode('Ms Okafor').label).toBe('Ms Okafor');
+  });
+});
+
 test('a default label and colour follow a new category', () => {
   const result = setNodeCategory(
     addNode(map, { id: 'new', category: 'family' }),

@@ -12,13 +12,37 @@ test('the copy keeps the date of the state that it holds', () => {
   expect(reviewedMap.reviews[0].date).toBe('2026-10-05');
 });
 
+test('a copy without an assessment date has the local date of the last edit', () => {
+  const undatedMap = createFamilyMap(new Date(2026, 9, 5, 23, 30).getTime());
+  const { reviews } = startReview(undatedMap, 'first', '2027-01-11');
+  expect(reviews[0].date).toBe('2026-10-05');
+});
+
 test('starting a review gives the map the current date', () => {
   expect(reviewedMap.assessmentDate).toBe('2027-01-11');
 });
 
-test('later edits leave the earlier state whole', () => {
+test('later edits leave the earlier state unchanged', () => {
   const editedMap = deleteNode(reviewedMap, 'carmen');
   expect(getMapAtReview(editedMap, editedMap.reviews[0])).toMatchObject(map);
+});
+
+test('an earlier state keeps its own author', () => {
+  const reassignedMap = { ...reviewedMap, author: 'J. Okafor' };
+  expect(
+    getMapAtReview(reassignedMap, reassignedMap.reviews[0]).author,
+  ).toBeUndefined();
+});
+
+test('an earlier state has only the reviews that precede it', () => {
+  const result = startReview(reviewedMap, 'second', '2027-04-01');
+  expect(getMapAtReview(result, result.reviews[1]).reviews).toEqual(
+    reviewedMap.reviews,
+  );
+});
+
+test('deleting an unknown review returns the same map', () => {
+  expect(deleteReview(reviewedMap, 'missing')).toBe(reviewedMap);
 });
 
 test('deleting a review keeps the others', () => {
