@@ -1,6 +1,12 @@
+import { Skia } from '@shopify/react-native-skia';
+import { createNodeGraphics } from '../../../../../dev/createNodeGraphics';
+import { decodePng } from '../../../../../dev/testing/pixels';
+import { createGraphics } from '../../../../diagram/skia/graphics';
+import { renderPng } from '../../../../diagram/skia/renderPng';
 import {
   appendInkPoint,
   createLiveStroke,
+  drawLiveStroke,
   SEGMENTS_PER_PICTURE,
 } from '../drawing/liveStroke';
 
@@ -36,4 +42,19 @@ test('a long stroke keeps only a short tail outside its pictures', () => {
   expect(
     points.length - pictures.length * SEGMENTS_PER_PICTURE,
   ).toBeLessThanOrEqual(SEGMENTS_PER_PICTURE);
+});
+
+test('a picture has no hole where segments of different widths overlap', async () => {
+  const graphics = createGraphics(Skia, (await createNodeGraphics()).fontFiles);
+  const stroke = drawStroke(
+    Array.from({ length: SEGMENTS_PER_PICTURE + 1 }, (_, x) =>
+      x % 2 ? 0.4 : 0.9,
+    ),
+  );
+  const bounds = { left: 0, top: -1, right: SEGMENTS_PER_PICTURE, bottom: 1 };
+  const png = renderPng(graphics, { bounds, scale: 2 }, canvas =>
+    drawLiveStroke(canvas, stroke),
+  );
+  const { width, height, pixels } = decodePng(png, graphics);
+  expect(pixels).toHaveLength(width * height);
 });

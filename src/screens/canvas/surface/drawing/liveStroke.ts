@@ -1,6 +1,9 @@
 import {
   Skia,
+  StrokeCap,
+  StrokeJoin,
   type SkCanvas,
+  type SkPath,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import type { InkPoint, Point } from '../../../../domain/ecomap';
@@ -39,10 +42,10 @@ function getPressureLevel({ p }: InkPoint): number {
   return Math.round(p * PRESSURE_LEVEL_COUNT) / PRESSURE_LEVEL_COUNT;
 }
 
-/** Draws the segments that no picture holds yet. */
-function drawTail(
-  canvas: SkCanvas,
+/** Visits the segments that no picture holds yet, as one temporary path for each width. */
+function forEachTailPath(
   { pen, points, pictures }: LiveStroke,
+  visitPath: (path: SkPath, width: number) => void,
 ): void {
   'worklet';
   const tail = points.slice(pictures.length * SEGMENTS_PER_PICTURE);
@@ -60,10 +63,33 @@ function drawTail(
     });
     const path = builder.build();
     const width = pen.minWidth + (pen.maxWidth - pen.minWidth) * level;
-    drawWithPaint(pen.color, width, paint => canvas.drawPath(path, paint));
+    visitPath(path, width);
     path.dispose();
     builder.dispose();
   });
+}
+
+/** Every later frame draws the picture, and the cost of that is per path, so it holds a single outline. */
+function recordTail(stroke: LiveStroke): SkPicture {
+  'worklet';
+  const builder = Skia.PathBuilder.Make();
+  forEachTailPath(stroke, (path, width) => {
+    const options = { width, cap: StrokeCap.Round, join: StrokeJoin.Round };
+    const part = Skia.Path.Stroke(path, options);
+    if (part) {
+      builder.addPath(part);
+      part.dispose();
+    }
+  });
+  const outline = builder.build();
+  const picture = recordPicture(canvas =>
+    drawWithPaint(stroke.pen.color, null, paint =>
+      canvas.drawPath(outline, paint),
+    ),
+  );
+  outline.dispose();
+  builder.dispose();
+  return picture;
 }
 
 /** A missing, zero or non-finite pressure repeats the nearest usable one, or is the default. */
@@ -87,12 +113,16 @@ export function appendInkPoint(
   }
   points.push({ x, y, p });
   if (points.length > (pictures.length + 1) * SEGMENTS_PER_PICTURE) {
-    pictures.push(recordPicture(canvas => drawTail(canvas, stroke)));
+    pictures.push(recordTail(stroke));
   }
 }
 
 export function drawLiveStroke(canvas: SkCanvas, stroke: LiveStroke): void {
   'worklet';
   stroke.pictures.forEach(picture => canvas.drawPicture(picture));
-  drawTail(canvas, stroke);
+  forEachTailPath(stroke, (path, width) =>
+    drawWithPaint(stroke.pen.color, width, paint =>
+      canvas.drawPath(path, paint),
+    ),
+  );
 }
