@@ -12,7 +12,7 @@ function selectBrowserFile(): Promise<File | undefined> {
   });
 }
 
-export async function storeReceivedFile(
+async function storeReceivedFile(
   fileSystem: FakeFileSystem,
   name: string,
   bytes: Uint8Array,

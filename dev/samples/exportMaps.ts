@@ -8,7 +8,7 @@ import { updateNode } from '../../src/domain/edits/nodeEdits';
 import { createFamilyMap } from './sampleMaps';
 
 export const ARABIC_LABEL = 'مدرسة (2)';
-export const CHINESE_LABEL = '奶奶 👩‍👧';
+const CHINESE_LABEL = '奶奶 👩‍👧';
 export const HEBREW_LINES = ['שלום, זה פתק!', 'שורה שנייה (2)'];
 
 /** Returns the family map with labels and a note in scripts that Inter lacks. */

@@ -1,9 +1,9 @@
 import { getAccess } from '../../src/domain/access';
 import { DAY_MS, startTrial } from '../../src/domain/trial';
 
-export const LAUNCH_TIME = new Date(2027, 0, 11, 14, 30).getTime();
+const LAUNCH_TIME = new Date(2027, 0, 11, 14, 30).getTime();
 
-export function getDayTime(day) {
+function getDayTime(day) {
   return LAUNCH_TIME + day * DAY_MS;
 }
 

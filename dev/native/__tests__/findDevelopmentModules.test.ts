@@ -1,16 +1,16 @@
 /** @jest-environment node */
 import { findDevelopmentModules } from '../findDevelopmentModules';
 
-it.each(['dev/billing.fake.ts', 'node_modules/react-native-web/dist/index.js'])(
-  'finds %s',
-  modulePath => {
-    expect(findDevelopmentModules([`/app/${modulePath}`], '/app')).toEqual([
-      modulePath,
-    ]);
-  },
-);
+test.each([
+  'dev/billing.fake.ts',
+  'node_modules/react-native-web/dist/index.js',
+])('finds %s', modulePath => {
+  expect(findDevelopmentModules([`/app/${modulePath}`], '/app')).toEqual([
+    modulePath,
+  ]);
+});
 
-it('accepts a dev directory above the project or inside a library', () => {
+test('accepts a dev directory above the project or inside a library', () => {
   const modulePaths = [
     '/dev/app/src/App.tsx',
     '/dev/app/node_modules/library/dev/index.js',

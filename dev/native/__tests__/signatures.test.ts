@@ -12,7 +12,7 @@ describe('Android', () => {
     'public abstract void buy(@Nullable String id, boolean isUpgrade, Promise promise);',
   );
 
-  it('matches an override of the generated method', () => {
+  test('matches an override of the generated method', () => {
     expect(
       listKotlinSignatures(
         'override fun buy(\n id: String?,\n isUpgrade: Boolean,\n promise: Promise,\n) {',
@@ -20,7 +20,7 @@ describe('Android', () => {
     ).toEqual(expected);
   });
 
-  it('tells a nullable parameter from a non-null one', () => {
+  test('tells a nullable parameter from a non-null one', () => {
     expect(
       listKotlinSignatures(
         'override fun buy(id: String, isUpgrade: Boolean, promise: Promise) {',
@@ -34,7 +34,7 @@ describe('iOS', () => {
     '- (void)copy:(NSString *)uri\n  limit:(double)limit;',
   );
 
-  it('matches an implementation with other parameter names', () => {
+  test('matches an implementation with other parameter names', () => {
     expect(
       listObjectiveCSignatures(
         '- (void)copy:(NSString *)source limit:(double)count\n{',
@@ -42,7 +42,7 @@ describe('iOS', () => {
     ).toEqual(expected);
   });
 
-  it('tells parameter types apart', () => {
+  test('tells parameter types apart', () => {
     expect(
       listObjectiveCSignatures(
         '- (void)copy:(NSString *)uri limit:(NSNumber *)limit\n{',
@@ -50,7 +50,7 @@ describe('iOS', () => {
     ).not.toEqual(expected);
   });
 
-  it('names a Swift method and a call to it alike', () => {
+  test('names a Swift method and a call to it alike', () => {
     const selectors = ['Files.copy:limit:'];
     expect(listSwiftCalls('[Files.shared copy:uri\n limit:limit];')).toEqual(
       selectors,

@@ -110,7 +110,7 @@ function findCaptureErrors(filePath, source) {
 }
 
 describe('findCaptureErrors', () => {
-  it('reports a call to a plain function', () => {
+  test('reports a call to a plain function', () => {
     const source = `
       function getOffset() { return 1; }
       export function getPosition() { 'worklet'; return getOffset(); }`;
@@ -119,7 +119,7 @@ describe('findCaptureErrors', () => {
     ]);
   });
 
-  it('reports an imported plain function that is passed as a callback', () => {
+  test('reports an imported plain function that is passed as a callback', () => {
     const source = `
       import { getBoundsCenter } from './geometry';
       export function listCenters(list) { 'worklet'; return list.map(getBoundsCenter); }`;
@@ -128,7 +128,7 @@ describe('findCaptureErrors', () => {
     ]);
   });
 
-  it('reports a worklet that is declared after its caller', () => {
+  test('reports a worklet that is declared after its caller', () => {
     const source = `
       export function getPosition() { 'worklet'; return getOffset(); }
       function getOffset() { 'worklet'; return 1; }`;
@@ -137,7 +137,7 @@ describe('findCaptureErrors', () => {
     ]);
   });
 
-  it('accepts a plain function that is passed to scheduleOnRN', () => {
+  test('accepts a plain function that is passed to scheduleOnRN', () => {
     const source = `
       import { scheduleOnRN } from 'react-native-worklets';
       function reportEnd() {}
@@ -153,7 +153,10 @@ const workletFiles = fs
     WORKLET_SOURCE.test(readSource(path.join(SOURCE_DIRECTORY, file))),
   );
 
-it.each(workletFiles)('%s captures only what the UI runtime can use', file => {
-  const filePath = path.join(SOURCE_DIRECTORY, file);
-  expect(findCaptureErrors(filePath, readSource(filePath))).toEqual([]);
-});
+test.each(workletFiles)(
+  '%s captures only what the UI runtime can use',
+  file => {
+    const filePath = path.join(SOURCE_DIRECTORY, file);
+    expect(findCaptureErrors(filePath, readSource(filePath))).toEqual([]);
+  },
+);

@@ -16,14 +16,14 @@ const MAP = addTextAnnotation(
   { x: -900, y: -900 },
 );
 
-function build(map) {
+function buildTestScene(map) {
   return buildScene(map, fixedWidthMeasurer);
 }
 
 /** Returns the names of the layers and the ids of the elements that editedMap replaces. */
 function listReplacements(editedMap) {
-  const before = build(MAP);
-  const after = build(editedMap);
+  const before = buildTestScene(MAP);
+  const after = buildTestScene(editedMap);
   const earlierElements = listSceneElements(before);
   return {
     layers: ['connections', 'nodes', 'ink', 'notes', 'marks'].filter(
@@ -36,7 +36,9 @@ function listReplacements(editedMap) {
 }
 
 test('a change outside the diagram keeps the scene', () => {
-  expect(build({ ...MAP, title: 'Renamed' })).toBe(build(MAP));
+  expect(buildTestScene({ ...MAP, title: 'Renamed' })).toBe(
+    buildTestScene(MAP),
+  );
 });
 
 test('a new strength replaces one connection', () => {
@@ -86,17 +88,27 @@ test('a connection edit reads no annotation', () => {
     ...MAP,
     annotations: new Proxy(MAP.annotations, { get: readProperty }),
   };
-  build(map);
+  buildTestScene(map);
   readProperty.mockClear();
-  build(updateConnection(map, map.connections[0].id, { label: 'new' }));
+  buildTestScene(
+    updateConnection(map, map.connections[0].id, { label: 'new' }),
+  );
   expect(readProperty).not.toHaveBeenCalled();
 });
 
 test('the bounds include a distant note', () => {
-  expect(build(MAP).bounds).toMatchObject({ left: -900.5, top: -900.5 });
+  expect(buildTestScene(MAP).bounds).toMatchObject({
+    left: -900.5,
+    top: -900.5,
+  });
 });
 
 test('a map with only its centre has the bounds of the centre', () => {
-  const scene = build({ ...MAP, nodes: [], connections: [], annotations: [] });
+  const scene = buildTestScene({
+    ...MAP,
+    nodes: [],
+    connections: [],
+    annotations: [],
+  });
   expect(scene.bounds).toEqual(scene.nodes[0].bounds);
 });

@@ -1,4 +1,5 @@
 /** @jest-environment node */
+import { createRandom, pickItem } from '../../../dev/samples/randomMaps';
 import {
   openFamilyMap,
   LOCATIONS,
@@ -42,32 +43,28 @@ const SEEDS = [1, 2, 3];
 const STEP_COUNT = 200;
 const TEXTS = ['Rosa', 'rosa', 'a/b: c?', '家族', '😀 "quoted"\\', '..'];
 
-/** A Lehmer generator, so that a seed always gives the same sequence. */
-function createRandom(seed) {
-  let state = seed * 7919;
-  const getInteger = limit => {
-    state = (state * 48271) % 2147483647;
-    return state % limit;
-  };
-  return { getInteger, pickItem: items => items[getInteger(items.length)] };
-}
-
-function applyRandomEdit(map, id, { getInteger, pickItem }) {
-  const pickId = (entities = []) => pickItem(entities)?.id;
+function applyRandomEdit(map, id, random) {
+  const pickId = (entities = []) => pickItem(random, entities)?.id;
   const pickEndpoint = () => pickId([{ id: CENTER_ID }, ...map.nodes]);
   const createPoint = () => ({
-    x: getInteger(20000) / 7 - 1000,
-    y: getInteger(20000) / 7 - 1000,
+    x: random() * 3000 - 1000,
+    y: random() * 3000 - 1000,
   });
   const createPlacement = () => ({
     ...createPoint(),
     anchorNodeId: pickId(map.nodes),
   });
   const edits = [
-    () => addNode(map, { id, category: 'custom', customName: pickItem(TEXTS) }),
+    () =>
+      addNode(map, {
+        id,
+        category: 'custom',
+        customName: pickItem(random, TEXTS),
+      }),
     () => addNode(map, { id, category: 'friends' }),
-    () => updateNode(map, pickId(map.nodes), { notes: pickItem(TEXTS) }),
-    () => setNodeCategory(map, pickId(map.nodes), pickItem(CATEGORIES)),
+    () =>
+      updateNode(map, pickId(map.nodes), { notes: pickItem(random, TEXTS) }),
+    () => setNodeCategory(map, pickId(map.nodes), pickItem(random, CATEGORIES)),
     () => moveNode(map, pickId(map.nodes), createPoint()),
     () => deleteNode(map, pickId(map.nodes)),
     () => ({ ...map, nodes: [...map.nodes].reverse() }),
@@ -75,11 +72,12 @@ function applyRandomEdit(map, id, { getInteger, pickItem }) {
       addConnection(map, { id, fromId: pickEndpoint(), toId: pickEndpoint() }),
     () =>
       updateConnection(map, pickId(map.connections), {
-        strength: pickItem(STRENGTHS),
-        direction: pickItem(DIRECTIONS),
+        strength: pickItem(random, STRENGTHS),
+        direction: pickItem(random, DIRECTIONS),
       }),
     () => deleteConnection(map, pickId(map.connections)),
-    () => addTextAnnotation(map, id, pickItem(TEXTS), createPlacement()),
+    () =>
+      addTextAnnotation(map, id, pickItem(random, TEXTS), createPlacement()),
     () =>
       addInkStroke(map, {
         id,
@@ -98,15 +96,16 @@ function applyRandomEdit(map, id, { getInteger, pickItem }) {
       ]),
     () =>
       updateDetails(map, {
-        title: pickItem(TEXTS),
-        author: pickItem([undefined, 'J. Okafor']),
+        title: pickItem(random, TEXTS),
+        author: pickItem(random, [undefined, 'J. Okafor']),
       }),
-    () => updateCenter(map, { centerType: pickItem(['person', 'family']) }),
+    () =>
+      updateCenter(map, { centerType: pickItem(random, ['person', 'family']) }),
     () => startReview(map, id, '2027-06-01'),
     () => deleteReview(map, pickId(map.reviews)),
   ];
   try {
-    return pickItem(edits)();
+    return pickItem(random, edits)();
   } catch (error) {
     if (error instanceof EditError) {
       return map;
@@ -157,12 +156,12 @@ describe.each(LOCATIONS)('with %s storage', location => {
         () => relaunchFrom(device.captureState()),
         async () =>
           relaunchFrom(
-            random.pickItem(await device.captureCrashStates(session.flush)),
+            pickItem(random, await device.captureCrashStates(session.flush)),
           ),
       ];
 
       for (let step = 0; step < STEP_COUNT; step += 1) {
-        if (random.getInteger(10) < 6) {
+        if (random() < 0.6) {
           applyHistory(
             commitEdit(
               history,
@@ -170,7 +169,7 @@ describe.each(LOCATIONS)('with %s storage', location => {
             ),
           );
         } else {
-          await random.pickItem(otherActions)();
+          await pickItem(random, otherActions)();
         }
         await jest.advanceTimersByTimeAsync(100);
 

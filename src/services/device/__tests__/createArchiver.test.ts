@@ -8,7 +8,7 @@ const nativeZip = nativeModules.RNZipArchive;
 const PATH = '/maps/100% #1? 家族.ecomap';
 const archiver = createArchiver();
 
-it("lists an entry's uncompressed size", async () => {
+test("lists an entry's uncompressed size", async () => {
   nativeZip.listContents.mockResolvedValue([
     { path: 'map.json', size: 900, compressedSize: 90, isDirectory: false },
   ]);
@@ -17,7 +17,7 @@ it("lists an entry's uncompressed size", async () => {
   ]);
 });
 
-it.each(['ERR_FILE_NOT_FOUND', 'ERR_CORRUPT_ARCHIVE'])(
+test.each(['ERR_FILE_NOT_FOUND', 'ERR_CORRUPT_ARCHIVE'])(
   'rejects a file that the library reports as %s',
   async code => {
     nativeZip.listContents.mockRejectedValue(createNativeError(code));
@@ -25,14 +25,14 @@ it.each(['ERR_FILE_NOT_FOUND', 'ERR_CORRUPT_ARCHIVE'])(
   },
 );
 
-it('extracts only the requested entries', async () => {
+test('extracts only the requested entries', async () => {
   await archiver.extractEntries(PATH, ['map.json'], '/output');
   expect(nativeZip.unzip).toHaveBeenCalledWith(PATH, '/output', 'UTF-8', [
     'map.json',
   ]);
 });
 
-it('extracts nothing for an empty list of entries', async () => {
+test('extracts nothing for an empty list of entries', async () => {
   await archiver.extractEntries(PATH, [], '/output');
   expect(nativeZip.unzip).not.toHaveBeenCalled();
 });

@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 describe('getProducts', () => {
-  it('lists Standard before Unlimited in any store order', async () => {
+  test('lists Standard before Unlimited in any store order', async () => {
     store.getProducts.mockResolvedValue([
       createProduct('unlimited', '9,99 €'),
       createProduct('standard', '4,99 €'),
@@ -42,14 +42,14 @@ describe('getProducts', () => {
     ]);
   });
 
-  it('fails if the store omits a product', async () => {
+  test('fails if the store omits a product', async () => {
     store.getProducts.mockResolvedValue([createProduct('standard', '£4.99')]);
     await expect(billing.getProducts()).rejects.toMatchObject({
       code: 'failed',
     });
   });
 
-  it('uses the ids of the StoreKit configuration, which ranks Unlimited first', () => {
+  test('uses the ids of the StoreKit configuration, which ranks Unlimited first', () => {
     const configuration = JSON.parse(
       fs.readFileSync('dev/native/Kithmap.storekit', 'utf8'),
     );
@@ -61,7 +61,7 @@ describe('getProducts', () => {
 });
 
 describe('getEntitlement', () => {
-  it('reports an active subscription with its end date', async () => {
+  test('reports an active subscription with its end date', async () => {
     const expiresAt = '2027-04-01T00:00:00.000Z';
     setSubscriptions(createSubscription('standard', 'active', expiresAt));
     expect(await billing.getEntitlement()).toEqual({
@@ -71,12 +71,12 @@ describe('getEntitlement', () => {
     });
   });
 
-  it('has no end date if the store reports none', async () => {
+  test('has no end date if the store reports none', async () => {
     setSubscriptions(createSubscription('unlimited'));
     expect((await billing.getEntitlement()).expiresAt).toBeNull();
   });
 
-  it('keeps the tier in a grace period after the end date', async () => {
+  test('keeps the tier in a grace period after the end date', async () => {
     setSubscriptions(createSubscription('standard', 'active', '2027-02-27'));
     expect(await billing.getEntitlement()).toMatchObject({
       tier: 'standard',
@@ -84,7 +84,7 @@ describe('getEntitlement', () => {
     });
   });
 
-  it('takes the higher of two active tiers', async () => {
+  test('takes the higher of two active tiers', async () => {
     setSubscriptions(
       createSubscription('standard'),
       createSubscription('unlimited'),
@@ -92,7 +92,7 @@ describe('getEntitlement', () => {
     expect((await billing.getEntitlement()).tier).toBe('unlimited');
   });
 
-  it.each(['pending', 'suspended'])(
+  test.each(['pending', 'suspended'])(
     'grants nothing for a %s subscription',
     async state => {
       setSubscriptions(createSubscription('unlimited', state));
@@ -100,7 +100,7 @@ describe('getEntitlement', () => {
     },
   );
 
-  it('does not report an ended plan from the offline cache', async () => {
+  test('does not report an ended plan from the offline cache', async () => {
     setSubscriptions();
     store.getProducts.mockRejectedValue(createNativeError('unreachable'));
     await expect(billing.getEntitlement()).rejects.toMatchObject({
@@ -108,7 +108,7 @@ describe('getEntitlement', () => {
     });
   });
 
-  it('does not report an ended plan if the store returns no products', async () => {
+  test('does not report an ended plan if the store returns no products', async () => {
     setSubscriptions();
     store.getProducts.mockResolvedValue([]);
     await expect(billing.getEntitlement()).rejects.toMatchObject({
@@ -118,7 +118,7 @@ describe('getEntitlement', () => {
 });
 
 describe('purchase', () => {
-  it('returns the purchased tier', async () => {
+  test('returns the purchased tier', async () => {
     setSubscriptions();
     store.purchase.mockImplementation(async () =>
       setSubscriptions(createSubscription('standard')),
@@ -126,7 +126,7 @@ describe('purchase', () => {
     expect((await billing.purchase('standard')).tier).toBe('standard');
   });
 
-  it.each([
+  test.each([
     ['standard', 'unlimited', true],
     ['unlimited', 'standard', false],
   ])('replaces %s when buying %s', async (ownedTier, newTier, isUpgrade) => {
@@ -139,7 +139,7 @@ describe('purchase', () => {
     );
   });
 
-  it('replaces a suspended subscription, which could otherwise resume', async () => {
+  test('replaces a suspended subscription, which could otherwise resume', async () => {
     setSubscriptions(createSubscription('standard', 'suspended'));
     store.purchase.mockImplementation(async () =>
       setSubscriptions(createSubscription('unlimited')),
@@ -148,7 +148,7 @@ describe('purchase', () => {
     expect(store.purchase.mock.calls[0][1]).toBe(PRODUCT_IDS.standard);
   });
 
-  it('starts no second purchase while one is pending', async () => {
+  test('starts no second purchase while one is pending', async () => {
     setSubscriptions(createSubscription('standard', 'pending'));
     await expect(billing.purchase('unlimited')).rejects.toMatchObject({
       code: 'pending',
@@ -156,14 +156,14 @@ describe('purchase', () => {
     expect(store.purchase).not.toHaveBeenCalled();
   });
 
-  it('fails if no subscription is active afterwards', async () => {
+  test('fails if no subscription is active afterwards', async () => {
     setSubscriptions(createSubscription('standard', 'suspended'));
     await expect(billing.purchase('standard')).rejects.toMatchObject({
       code: 'failed',
     });
   });
 
-  it.each([
+  test.each([
     ['cancelled', 'cancelled'],
     ['pending', 'pending'],
     ['unreachable', 'unreachable'],
@@ -180,7 +180,7 @@ describe('purchase', () => {
   );
 });
 
-it('restores the tier that synchronizing finds', async () => {
+test('restores the tier that synchronizing finds', async () => {
   setSubscriptions();
   store.syncPurchases.mockImplementation(async () =>
     setSubscriptions(createSubscription('unlimited')),
@@ -194,7 +194,7 @@ describe('onEntitlementChanged', () => {
     await new Promise(setImmediate);
   }
 
-  it('reports the entitlement after a store update', async () => {
+  test('reports the entitlement after a store update', async () => {
     const listener = jest.fn();
     const unsubscribe = billing.onEntitlementChanged(listener);
     setSubscriptions(createSubscription('unlimited'));
@@ -203,7 +203,7 @@ describe('onEntitlementChanged', () => {
     expect(listener.mock.calls).toMatchObject([[{ tier: 'unlimited' }]]);
   });
 
-  it('reports nothing if the query fails', async () => {
+  test('reports nothing if the query fails', async () => {
     const listener = jest.fn();
     const unsubscribe = billing.onEntitlementChanged(listener);
     store.getSubscriptions.mockRejectedValue(createNativeError('unreachable'));

@@ -14,7 +14,7 @@ describe('selectDirectory', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
   });
 
-  it('stores the picked tree URI undecoded', async () => {
+  test('stores the picked tree URI undecoded', async () => {
     picker.pickDirectory.mockResolvedValue({
       uri: TREE_URI,
       bookmarkStatus: 'success',
@@ -23,14 +23,14 @@ describe('selectDirectory', () => {
     expect(drive.setDirectory).toHaveBeenCalledWith(TREE_URI);
   });
 
-  it('resolves false if the user cancels', async () => {
+  test('resolves false if the user cancels', async () => {
     picker.pickDirectory.mockRejectedValue(
       createNativeError('OPERATION_CANCELED'),
     );
     expect(await cloudDrive.selectDirectory()).toBe(false);
   });
 
-  it('refuses a directory whose permission was not persisted', async () => {
+  test('refuses a directory whose permission was not persisted', async () => {
     picker.pickDirectory.mockResolvedValue({
       uri: TREE_URI,
       bookmarkStatus: 'error',
@@ -48,7 +48,7 @@ describe('onChanged', () => {
       .mockReturnValue({ remove: jest.fn() });
   });
 
-  it('reports native changes until it is unsubscribed', () => {
+  test('reports native changes until it is unsubscribed', () => {
     const listener = jest.fn();
     const unsubscribe = cloudDrive.onChanged(listener);
     drive.onChanged.emit();
@@ -57,7 +57,7 @@ describe('onChanged', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it('reports a return to the foreground', () => {
+  test('reports a return to the foreground', () => {
     const listener = jest.fn();
     const unsubscribe = cloudDrive.onChanged(listener);
     const [[, onAppStateChange]] = jest.mocked(AppState.addEventListener).mock

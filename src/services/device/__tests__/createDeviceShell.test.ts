@@ -1,7 +1,7 @@
 import { nativeModules } from '../../../../dev/testing/nativeModules';
 import { createDeviceShell } from '../createDeviceShell';
 
-it.each([
+test.each([
   ['US', 'US'],
   ['419', null],
   ['', null],

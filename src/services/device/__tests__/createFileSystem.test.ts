@@ -15,7 +15,7 @@ beforeEach(() => {
   localFiles.excludeFromBackup.mockResolvedValue(undefined);
 });
 
-it.each([
+test.each([
   ['ios', '/app/Documents', '/app/Library/Application Support/Kithmap'],
   ['android', '/app/Documents/maps', '/app/Documents/private'],
 ])(
@@ -29,25 +29,25 @@ it.each([
   },
 );
 
-it('excludes a directory from backup', async () => {
+test('excludes a directory from backup', async () => {
   await fileSystem.makeDirectory('/app/Documents');
   expect(nativeFs.mkdir).toHaveBeenCalledWith('/app/Documents', {
     NSURLIsExcludedFromBackupKey: true,
   });
 });
 
-it('excludes a moved file from backup', async () => {
+test('excludes a moved file from backup', async () => {
   await fileSystem.moveFile('/a', PATH);
   expect(localFiles.excludeFromBackup).toHaveBeenCalledWith('/a');
 });
 
-it('moves a file that refuses the backup exclusion', async () => {
+test('moves a file that refuses the backup exclusion', async () => {
   localFiles.excludeFromBackup.mockRejectedValue(createNativeError('failed'));
   await fileSystem.moveFile('/a', PATH);
   expect(nativeFs.moveFile).toHaveBeenCalledWith('/a', PATH, {});
 });
 
-it("reports a file as its listing does, although Android's stat drops milliseconds", async () => {
+test("reports a file as its listing does, although Android's stat drops milliseconds", async () => {
   const mtime = 1799999999.123;
   nativeFs.readDir.mockResolvedValue([
     { name: NAME, path: PATH, size: 12, type: '0', mtime },
@@ -68,7 +68,7 @@ it("reports a file as its listing does, although Android's stat drops millisecon
   expect(await fileSystem.listDirectory('/app/Documents')).toEqual([expected]);
 });
 
-it('lists an entry whose modification time is zero', async () => {
+test('lists an entry whose modification time is zero', async () => {
   nativeFs.readDir.mockResolvedValue([
     { name: 'Inbox', size: 64, type: '1', mtime: 0 },
   ]);
@@ -77,23 +77,23 @@ it('lists an entry whose modification time is zero', async () => {
   ]);
 });
 
-it('hands text to the native side without encoding it', async () => {
+test('hands text to the native side without encoding it', async () => {
   await fileSystem.writeFile(PATH, 'Inês 👪', 'utf8');
   expect(localFiles.writeText).toHaveBeenCalledWith(PATH, 'Inês 👪');
 });
 
-it('writes base64 content as bytes', async () => {
+test('writes base64 content as bytes', async () => {
   await fileSystem.writeFile(PATH, 'AP8=', 'base64');
   expect(nativeFs.writeFile).toHaveBeenCalledWith(PATH, 'AP8=', {});
 });
 
-it('does not move a file whose content could not be synchronized', async () => {
+test('does not move a file whose content could not be synchronized', async () => {
   localFiles.syncFile.mockRejectedValue(createNativeError('failed', 'ENOSPC'));
   await expect(fileSystem.moveFile('/a', PATH)).rejects.toThrow('ENOSPC');
   expect(nativeFs.moveFile).not.toHaveBeenCalled();
 });
 
-it("passes on iOS's refusal of an existing destination", async () => {
+test("passes on iOS's refusal of an existing destination", async () => {
   nativeFs.moveFile.mockRejectedValue(
     createNativeError('NSCocoaErrorDomain:516'),
   );

@@ -15,9 +15,12 @@ beforeEach(() => {
   );
 });
 
-it.each(['ios', 'android'])('loads the bundled font on %s', async platform => {
-  jest.replaceProperty(Platform, 'OS', platform);
-  const { inter } = await createFontLoader().loadFonts();
-  const expected = fs.readFileSync('src/assets/fonts/Inter-SemiBold.ttf');
-  expect(expected.equals(inter[600])).toBe(true);
-});
+test.each(['ios', 'android'])(
+  'loads the bundled font on %s',
+  async platform => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { inter } = await createFontLoader().loadFonts();
+    const expected = fs.readFileSync('src/assets/fonts/Inter-SemiBold.ttf');
+    expect(expected.equals(inter[600])).toBe(true);
+  },
+);

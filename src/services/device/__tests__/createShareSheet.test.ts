@@ -8,7 +8,7 @@ import { createShareSheet } from '../createShareSheet';
 const nativeShare = nativeModules.RNShare;
 const shareSheet = createShareSheet();
 
-it.each(['100% sure.pdf', '%41.pdf', 'Case #4?.pdf', 'عائلة 家族 👪.pdf'])(
+test.each(['100% sure.pdf', '%41.pdf', 'Case #4?.pdf', 'عائلة 家族 👪.pdf'])(
   'shares %p by a URL that parses back to its path',
   async name => {
     nativeShare.open.mockResolvedValue({ success: true });
@@ -18,19 +18,19 @@ it.each(['100% sure.pdf', '%41.pdf', 'Case #4?.pdf', 'عائلة 家族 👪.pdf
   },
 );
 
-it('resolves if the user cancels sharing a file', async () => {
+test('resolves if the user cancels sharing a file', async () => {
   nativeShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
   await expect(
     shareSheet.shareFile('/cache/a.pdf', 'application/pdf'),
   ).resolves.toBeUndefined();
 });
 
-it('resolves if the user cancels sharing text', async () => {
+test('resolves if the user cancels sharing text', async () => {
   nativeShare.open.mockResolvedValue({ success: false, message: '' });
   await expect(shareSheet.shareText('Summary')).resolves.toBeUndefined();
 });
 
-it('rejects if the chosen activity fails', async () => {
+test('rejects if the chosen activity fails', async () => {
   nativeShare.open.mockRejectedValue(
     createNativeError('error', 'activityError'),
   );

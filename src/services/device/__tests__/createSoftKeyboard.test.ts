@@ -14,7 +14,7 @@ function emitKeyboardEvent(eventName, height, overlap = height) {
   });
 }
 
-it.each([
+test.each([
   ['a full-screen window', 400, 400],
   ['a window that ends above the bottom edge', 250, 250],
   ['a window that ends above the keyboard', -30, 0],
@@ -24,13 +24,13 @@ it.each([
   expect(keyboard.height.getValue()).toBe(expected);
 });
 
-it('reports 0 for the negative height of a floating keyboard on Android', () => {
+test('reports 0 for the negative height of a floating keyboard on Android', () => {
   const keyboard = createKeyboard('android');
   emitKeyboardEvent('keyboardDidShow', -24);
   expect(keyboard.height.getValue()).toBe(0);
 });
 
-it.each([
+test.each([
   ['ios', 'keyboardWillHide'],
   ['android', 'keyboardDidHide'],
 ])('returns to 0 on %s at %s', (platform, eventName) => {

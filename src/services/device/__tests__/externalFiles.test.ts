@@ -33,11 +33,11 @@ beforeEach(() => {
 });
 
 describe('ExternalFileCopier', () => {
-  it('gives each copy its own path', async () => {
+  test('gives each copy its own path', async () => {
     expect(await copier.copyFile(URI)).not.toBe(await copier.copyFile(URI));
   });
 
-  it("deletes an earlier launch's copies, but not a cold start's", async () => {
+  test("deletes an earlier launch's copies, but not a cold start's", async () => {
     const oldPath = await copier.copyFile(URI);
     const newPath = await new ExternalFileCopier(fileSystem).copyFile(URI);
     expect(await fileSystem.exists(oldPath)).toBe(false);
@@ -53,13 +53,13 @@ describe('consumeFiles', () => {
     files.getFileInfo.mockResolvedValue({ name: NAME, isInLibrary: false });
   });
 
-  it('returns a private copy with the original name', async () => {
+  test('returns a private copy with the original name', async () => {
     const [file] = await consumeFiles();
     expect(file).toMatchObject({ kind: 'copy', name: NAME });
     expect(await fileSystem.readFile(file.path, 'utf8')).toBe('content');
   });
 
-  it("keeps the sender's name out of the path", async () => {
+  test("keeps the sender's name out of the path", async () => {
     files.getFileInfo.mockResolvedValue({
       name: '../../a.ecomap',
       isInLibrary: false,
@@ -68,18 +68,18 @@ describe('consumeFiles', () => {
     expect(file.path).toMatch(/^\/cache\/incoming\/[\w-]+\.ecomap$/);
   });
 
-  it('does not copy a file that is in the library', async () => {
+  test('does not copy a file that is in the library', async () => {
     files.getFileInfo.mockResolvedValue({ name: NAME, isInLibrary: true });
     expect(await consumeFiles()).toEqual([{ kind: 'library', name: NAME }]);
     expect(files.copyFile).not.toHaveBeenCalled();
   });
 
-  it('refuses a file one byte over the limit', async () => {
+  test('refuses a file one byte over the limit', async () => {
     setFileSize(LIMITS.archiveBytes + 1);
     expect(await consumeFiles()).toEqual([{ kind: 'tooLarge', name: NAME }]);
   });
 
-  it('still copies the other files if one is unreadable', async () => {
+  test('still copies the other files if one is unreadable', async () => {
     files.consumeUris.mockResolvedValue([URI, URI]);
     files.copyFile.mockRejectedValueOnce(createNativeError('failed'));
     expect(await consumeFiles()).toMatchObject([
@@ -88,7 +88,7 @@ describe('consumeFiles', () => {
     ]);
   });
 
-  it('releases the URI of an unreadable file', async () => {
+  test('releases the URI of an unreadable file', async () => {
     files.getFileInfo.mockRejectedValue(createNativeError('failed'));
     await consumeFiles();
     expect(files.releaseUri).toHaveBeenCalledWith(URI);
@@ -102,28 +102,28 @@ describe('pickFile', () => {
     picker.pick.mockResolvedValue([{ uri: URI, name: NAME }]);
   });
 
-  it('returns a private copy with the original name', async () => {
+  test('returns a private copy with the original name', async () => {
     const file = await pickFile();
     expect(file.name).toBe(NAME);
     expect(await fileSystem.readFile(file.path, 'utf8')).toBe('content');
   });
 
-  it('resolves null if the user cancels', async () => {
+  test('resolves null if the user cancels', async () => {
     picker.pick.mockRejectedValue(createNativeError('OPERATION_CANCELED'));
     expect(await pickFile()).toBeNull();
   });
 
-  it("passes on the picker's other errors", async () => {
+  test("passes on the picker's other errors", async () => {
     picker.pick.mockRejectedValue(createNativeError('ASYNC_OP_IN_PROGRESS'));
     await expect(pickFile()).rejects.toThrow('ASYNC_OP_IN_PROGRESS');
   });
 
-  it('refuses a file one byte over the limit', async () => {
+  test('refuses a file one byte over the limit', async () => {
     setFileSize(LIMITS.archiveBytes + 1);
     await expect(pickFile()).rejects.toBeInstanceOf(MapFileError);
   });
 
-  it('releases the security scope after a failed copy', async () => {
+  test('releases the security scope after a failed copy', async () => {
     files.copyFile.mockRejectedValue(createNativeError('failed'));
     await expect(pickFile()).rejects.toThrow();
     expect(picker.releaseSecureAccess).toHaveBeenCalledWith([URI]);
