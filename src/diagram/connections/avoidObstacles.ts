@@ -79,14 +79,15 @@ function getBendWeights(
 ): number[] {
   const peak = distances[peakIndex];
   return distances.map(distance => {
-    const room = distance < peak ? peak : length - peak;
-    const fraction = Math.abs(distance - peak) / Math.min(room, bendLength);
+    const availableLength = distance < peak ? peak : length - peak;
+    const fraction =
+      Math.abs(distance - peak) / Math.min(availableLength, bendLength);
     if (!(fraction < 1)) {
       return 0;
     }
     // A bend that reaches an endpoint need not level out before it.
     const weight = 1 - fraction * fraction;
-    return room <= bendLength ? weight : weight * weight;
+    return availableLength <= bendLength ? weight : weight * weight;
   });
 }
 

@@ -14,8 +14,8 @@ import type { Bounds, Scene, SceneElement } from '../scene';
 import { drawElements } from './drawScene';
 import type { Graphics } from './graphics';
 
-export const THUMBNAIL_WIDTH = 480;
-export const THUMBNAIL_HEIGHT = 400;
+const THUMBNAIL_WIDTH = 480;
+const THUMBNAIL_HEIGHT = 400;
 /** In map points. */
 const THUMBNAIL_MARGIN = 32;
 /** Keeps the centre of an empty map from filling the picture. */

@@ -28,7 +28,7 @@ export interface PageOptions {
   paper?: Paper;
 }
 
-export const MAP_MARGIN = 40;
+const MAP_MARGIN = 40;
 /** Printed points per sidebar unit: 14-unit text prints at 9.5 pt. A small map prints at this scale too. */
 const PRINT_SCALE = 0.68;
 /** Printers leave a border blank, and MAP_MARGIN alone shrinks below it on a large map. In sidebar units. */
