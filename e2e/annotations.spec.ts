@@ -14,7 +14,12 @@ import {
   getChip,
   getField,
 } from './support/canvas';
-import { dragTouch, tapAt, tapElement } from './support/pointer';
+import {
+  dragTouch,
+  getElementPoint,
+  tapAt,
+  tapElement,
+} from './support/pointer';
 
 const EMPTY_POINT = { x: 200, y: 640 };
 const NOTE_NAME = 'Note: Rosa wants day shifts before September';
@@ -47,6 +52,21 @@ test('a tapped note can be edited', async ({ page }) => {
   await getField(page, 'Note text').fill('On day shifts now.');
   expect((await readSavedMap(page)).annotations).toMatchObject([
     { text: 'On day shifts now.' },
+  ]);
+});
+
+test('a note that is dragged, cleared and retyped stays where it was dragged', async ({
+  page,
+}) => {
+  await launchCanvas(page, map);
+  await tapElement(page, NOTE_NAME);
+  await dragTouch(page, await getElementPoint(page, NOTE_NAME), EMPTY_POINT);
+  await expect(getButton(page, 'Undo')).toBeEnabled();
+  const [{ x, y }] = (await readSavedMap(page)).annotations;
+  await getField(page, 'Note text').fill('');
+  await getField(page, 'Note text').fill('Retyped');
+  expect((await readSavedMap(page)).annotations).toMatchObject([
+    { text: 'Retyped', x, y },
   ]);
 });
 

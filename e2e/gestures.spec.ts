@@ -1,4 +1,5 @@
-import { expect, getButton, readSavedMap, test } from './support/app';
+import { expect, getButton, openMap, readSavedMap, test } from './support/app';
+import { findById } from './support/canvas';
 import {
   dragTouch,
   drawWithStylus,
@@ -30,10 +31,6 @@ const STROKE_END = offsetBy(EMPTY_POINT, 100, 0);
 const STROKE_MIDDLE = offsetBy(EMPTY_POINT, 50, 0);
 const STROKE = interpolatePoints(EMPTY_POINT, STROKE_END);
 
-function findById(entities, id) {
-  return entities.find(entity => entity.id === id);
-}
-
 function expectNear(point, expected) {
   expect(Math.hypot(point.x - expected.x, point.y - expected.y)).toBeLessThan(
     1,
@@ -49,6 +46,15 @@ test.describe('navigation', () => {
       await getElementPoint(page, 'Carmen'),
       offsetBy(before, -80, 40),
     );
+  });
+
+  test('a map reopens with the view that it was left in', async ({ page }) => {
+    const { title } = await launchFamilyCanvas(page);
+    await dragTouch(page, EMPTY_POINT, offsetBy(EMPTY_POINT, -80, 40));
+    const expected = await getElementPoint(page, 'Carmen');
+    await getButton(page, 'Back').tap();
+    await openMap(page, title);
+    expectNear(await getElementPoint(page, 'Carmen'), expected);
   });
 
   test('a pinch zooms about the fingers', async ({ page }) => {

@@ -92,7 +92,7 @@ test.describe('the Paywall', () => {
       window.preview.services.billing.approvePendingPurchase(),
     );
 
-    await expect(page.getByText('You’re now on Unlimited')).toBeVisible();
+    await expect(page.getByText("You're now on Unlimited")).toBeVisible();
     await expect(getHeading(page, 'Plans')).toBeHidden();
   });
 
@@ -113,7 +113,7 @@ test.describe('the Paywall', () => {
   test('keeps a purchased plan after a relaunch', async ({ page }) => {
     await launchPaywall(page);
     await getButton(page, 'Choose Standard').tap();
-    await page.getByText('You’re now on Standard').waitFor();
+    await page.getByText("You're now on Standard").waitFor();
 
     await relaunchApp(page);
 

@@ -70,7 +70,7 @@ test('acceptance check 7: New opens the Paywall on Standard with 10 maps', async
 
   await getButton(page, 'New ecomap').tap();
 
-  await expect(getHeading(page, 'You’ve reached 10 ecomaps')).toBeVisible();
+  await expect(getHeading(page, "You've reached 10 ecomaps")).toBeVisible();
   expect(await readMaps(page)).toHaveLength(10);
 });
 
@@ -138,7 +138,7 @@ test.describe('a downgrade from Unlimited with 14 maps', () => {
     await getButton(page, 'New ecomap').tap();
 
     await expect(
-      getHeading(page, 'You’re over the Standard limit'),
+      getHeading(page, "You're over the Standard limit"),
     ).toBeVisible();
     expect(await readMaps(page)).toHaveLength(14);
   });

@@ -178,3 +178,15 @@ test.describe('a map with a review', () => {
     expect((await readSavedMap(page)).reviews).toEqual([]);
   });
 });
+
+test('undoing the deletion of the shown review stays on Now', async ({
+  page,
+}) => {
+  await launchCanvas(page, REVIEWED_MAP);
+  await getChip(page, '5 Oct 2026').tap();
+  await getButton(page, 'Review').tap();
+  await getButton(page, 'Delete the review of 5 Oct 2026').tap();
+  await getButton(page, 'Delete').tap();
+  await getButton(page, 'Undo').tap();
+  await expect(getChip(page, 'Now')).toBeChecked();
+});

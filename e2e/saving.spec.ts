@@ -114,6 +114,21 @@ test('tapping the title edits the case details', async ({ page }) => {
   });
 });
 
+test('an invalid assessment date leaves no half-typed date in the map', async ({
+  page,
+}) => {
+  await page.getByRole('button', { name: /^Case details/ }).tap();
+  const values = { Year: '2027', Month: '1', Day: '31' };
+  for (const [name, value] of Object.entries(values)) {
+    await getField(page, name).fill(value);
+  }
+  expect((await readSavedMap(page)).assessmentDate).toBe('2027-01-31');
+
+  await getField(page, 'Month').fill('2');
+
+  expect((await readSavedMap(page)).assessmentDate).toBeUndefined();
+});
+
 test('a render error shows the recovery screen after the pending edit is saved', async ({
   page,
 }) => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/trial';
 import type { CloudStatus } from '../../src/services/CloudDrive';
 import { BILLING_OUTCOMES } from '../billing.fake';
 import {
@@ -5,7 +6,6 @@ import {
   type PreviewServices,
 } from './createPreviewServices';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOUD_STATUSES: CloudStatus[] = [
   'available',
   'unavailable',

@@ -28,7 +28,7 @@ export function LibraryToolbar({
   children,
 }: PropsWithChildren<LibraryToolbarProps>): ReactElement {
   const { status, entries } = useLibraryState();
-  const { mapLimit } = useAccess();
+  const { mapCount, mapLimit } = useAccess();
   const { hideLibraryDetails } = useSettings();
   const updateSettings = useUpdateSettings();
   const { contentWidth, fontScale, isCompact, isWide, screenMargin } =
@@ -69,7 +69,7 @@ export function LibraryToolbar({
               <AppText variant="captionStrong" color={colors.TEXT_MUTED}>
                 {mapLimit === null
                   ? entries.length
-                  : `${entries.length} of ${mapLimit}`}
+                  : `${mapCount ?? entries.length} of ${mapLimit}`}
               </AppText>
             </View>
           )}

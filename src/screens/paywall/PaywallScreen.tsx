@@ -55,7 +55,7 @@ export function PaywallScreen({
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isPurchased && isFocused) {
-      showToast(`You’re now on ${TIER_NAMES[access.tier]}`);
+      showToast(`You're now on ${TIER_NAMES[access.tier]}`);
       navigation.goBack();
     }
   }, [isPurchased, isFocused, access.tier, navigation, showToast]);

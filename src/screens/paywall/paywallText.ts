@@ -63,13 +63,13 @@ export function getHeading(
       };
     case 'limitReached':
       return {
-        title: `You’ve reached ${STANDARD_MAP_LIMIT} ecomaps`,
+        title: `You've reached ${STANDARD_MAP_LIMIT} ecomaps`,
         message:
           'That is the most on Standard. Choose Unlimited, or delete an ecomap to make room.',
       };
     case 'overLimit':
       return {
-        title: 'You’re over the Standard limit',
+        title: "You're over the Standard limit",
         message: `To edit again, choose Unlimited or delete ${formatCount(
           access.excessMapCount,
           'ecomap',
@@ -78,7 +78,7 @@ export function getHeading(
     case 'reconnectNeeded':
       return {
         title: 'Reconnect to confirm your plan',
-        message: `Your plan was last confirmed over ${OFFLINE_DAY_COUNT} days ago. Go online to edit again; you don’t need to buy anything.`,
+        message: `Your plan was last confirmed over ${OFFLINE_DAY_COUNT} days ago. Go online to edit again; you don't need to buy anything.`,
       };
     case 'import':
       return {
@@ -94,7 +94,7 @@ export function getHeading(
     case null:
       return {
         title: isPlan(access.tier)
-          ? `You’re on ${TIER_NAMES[access.tier]}`
+          ? `You're on ${TIER_NAMES[access.tier]}`
           : 'Keep mapping with your clients',
         message: ALWAYS_OPEN_MESSAGE,
       };

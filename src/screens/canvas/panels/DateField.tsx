@@ -19,7 +19,7 @@ interface DateFieldProps {
   label: string;
   /** YYYY-MM-DD. */
   initialDate: string | undefined;
-  /** Receives a complete date, or undefined once all three parts are empty. */
+  /** Receives the typed date, undefined once all parts are empty, or the first initialDate while the parts are invalid. */
   onChange: (date: string | undefined) => void;
   isReadOnly: boolean;
 }
@@ -45,14 +45,13 @@ export function DateField({
   const { clock } = useServices();
   const { fontScale } = useWindowDimensions();
   const [parts, setParts] = useState(splitDate(initialDate));
+  const [fallbackDate] = useState(initialDate);
   const typedDate = joinDate(parts);
 
   function changeParts(nextParts: DateParts): void {
     setParts(nextParts);
     const date = joinDate(nextParts);
-    if (date === undefined || isCalendarDate(date)) {
-      onChange(date);
-    }
+    onChange(date === undefined || isCalendarDate(date) ? date : fallbackDate);
   }
 
   return (

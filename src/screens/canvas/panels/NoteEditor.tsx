@@ -21,6 +21,11 @@ export function NoteEditor({
   const { shownMap, isReadOnly, applyEdit, closePanel } = useCanvas();
   const note = shownMap.annotations.find(annotation => annotation.id === id);
   const [isNew] = useState(note === undefined);
+  // The note can move while its editor is open, and clearing its text deletes it.
+  const [lastPlacement, setLastPlacement] = useState(placement);
+  if (note && note !== lastPlacement) {
+    setLastPlacement(note);
+  }
 
   /** A note without text is not kept. */
   function setNoteText(map: Ecomap, text: string): Ecomap {
@@ -29,7 +34,7 @@ export function NoteEditor({
     }
     return map.annotations.some(annotation => annotation.id === id)
       ? setAnnotationText(map, id, text)
-      : addTextAnnotation(map, id, text, placement);
+      : addTextAnnotation(map, id, text, lastPlacement);
   }
 
   function removeNote(): void {

@@ -49,6 +49,8 @@ export function ReviewList(): ReactElement {
     applyEdit(current =>
       reviewToDelete ? deleteReview(current, reviewToDelete.id) : current,
     );
+    // Otherwise Undo would bring the deleted review back on screen, read-only.
+    showReview(null);
     setReviewToDelete(undefined);
   }
 
