@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
-import { AppText } from './AppText';
+import { PressableRow } from './PressableRow';
 
 interface SwitchRowProps {
   label: string;
@@ -20,23 +20,14 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactElement {
   return (
-    <Pressable
+    <PressableRow
       role="switch"
-      aria-label={label}
+      label={label}
       aria-checked={value}
-      accessibilityHint={description}
+      description={description}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.text}>
-        <AppText variant="row">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color={colors.TEXT_MUTED}>
-            {description}
-          </AppText>
-        )}
-      </View>
       <View
         style={[
           styles.track,
@@ -46,20 +37,11 @@ export function SwitchRow({
       >
         <View style={styles.thumb} />
       </View>
-    </Pressable>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-  },
-  pressed: { opacity: 0.6 },
-  text: { flex: 1, gap: 2 },
   track: {
     width: 48,
     padding: 2,

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
+import { ActivityIndicator } from 'react-native';
+import { PressableRow } from '../../components/common/PressableRow';
 import { colors, sizes } from '../../constants/theme';
 
 interface SettingsRowProps {
@@ -26,29 +26,16 @@ export function SettingsRow({
   isExpanded,
 }: SettingsRowProps): ReactElement {
   return (
-    <Pressable
+    <PressableRow
       role="button"
-      aria-label={label}
+      label={label}
+      labelColor={isDisabled ? colors.TEXT_MUTED : colors.TEXT}
       aria-busy={isBusy}
       aria-expanded={isExpanded}
-      accessibilityHint={description}
+      description={description}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.text}>
-        <AppText
-          variant="row"
-          color={isDisabled ? colors.TEXT_MUTED : colors.TEXT}
-        >
-          {label}
-        </AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color={colors.TEXT_MUTED}>
-            {description}
-          </AppText>
-        )}
-      </View>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors.PRIMARY} />
       ) : (
@@ -57,18 +44,6 @@ export function SettingsRow({
           color={isDisabled ? colors.GRID_DOT : colors.TEXT_MUTED}
         />
       )}
-    </Pressable>
+    </PressableRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
-  },
-  pressed: { opacity: 0.6 },
-  text: { flex: 1, gap: 2 },
-});
