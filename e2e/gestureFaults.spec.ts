@@ -7,6 +7,7 @@ import {
   moveTouches,
   offsetBy,
   sendStylus,
+  releaseTouches,
   sendTouches,
   startDrag,
 } from './support/pointer';
@@ -32,7 +33,7 @@ async function drawBesidePalm(page, palm) {
   }
   await sendStylus(page, 'mouseReleased', STROKE.at(-1));
   await jitterPalm(0);
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 }
 
 for (const location of ['a system', 'the empty canvas']) {
@@ -67,7 +68,7 @@ test('in the pen tool, a second finger 40 ms late pinches and leaves no ink', as
   await page.waitForTimeout(40);
   await sendTouches(page, 'touchStart', [first, second]);
   await moveTouches(page, [first, second], getPinchPoints(center, 150));
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 
   expect(await measureZoom(page)).toBeCloseTo(1.5 * ZOOM);
   await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -83,7 +84,7 @@ test('the viewport does not jump when one finger of a pinch lifts', async ({
   await moveTouches(page, getPinchPoints(center, 160), [first, second]);
   await sendTouches(page, 'touchEnd', [{ ...second, id: 1 }]);
   await sendTouches(page, 'touchMove', [offsetBy(first, 2, 0)]);
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 
   const { x, y } = await getElementPoint(page, 'Carmen');
   expect(x).toBeCloseTo(center.x + 2, 0);
@@ -124,7 +125,7 @@ test('rotation during a drag leaves the map unchanged', async ({ page }) => {
   await page.setViewportSize({ width: 820, height: 1180 });
   await getElementPoint(page, 'Carmen');
   await moveTouches(page, [to], [offsetBy(to, 20, 20)]);
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 
   await getElementPoint(page, 'Carmen');
   await expect(getButton(page, 'Undo')).toBeDisabled();

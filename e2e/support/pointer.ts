@@ -78,6 +78,12 @@ export async function moveTouches(page, fromPoints, toPoints) {
   }
 }
 
+/** Brings every touch to rest, then lifts it. */
+export async function releaseTouches(page) {
+  await page.waitForTimeout(REST_MS);
+  await sendTouches(page, 'touchEnd');
+}
+
 export function tapAt(page, { x, y }) {
   return page.touchscreen.tap(x, y);
 }
@@ -94,7 +100,7 @@ export async function startDrag(page, from, to) {
 
 export async function dragTouch(page, from, to) {
   await startDrag(page, from, to);
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 }
 
 export async function startLongPress(page, point) {
@@ -109,8 +115,7 @@ export async function startLongPress(page, point) {
 export async function longPressAndDrag(page, from, to) {
   await startLongPress(page, from);
   await moveTouches(page, [from], [to]);
-  await page.waitForTimeout(REST_MS);
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 }
 
 /** Returns two points on a horizontal line about center. */
@@ -125,7 +130,7 @@ export async function pinchAt(page, center, fromDistance, toDistance) {
   const fromPoints = getPinchPoints(center, fromDistance);
   await sendTouches(page, 'touchStart', fromPoints);
   await moveTouches(page, fromPoints, getPinchPoints(center, toDistance));
-  await sendTouches(page, 'touchEnd');
+  await releaseTouches(page);
 }
 
 /** Each point may have a pressure from 0 to 1. */
